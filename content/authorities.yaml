@@ -1,0 +1,39 @@
+# Laws that may be cited, by the name that citations use.
+laws:
+  - デジタル手続法
+  - 不正アクセス禁止法
+  - 会社法
+  - 住民基本台帳法
+  - 個人情報保護法
+  - 借地借家法
+  - 公文書管理法
+  - 公職選挙法
+  - 内閣府設置法
+  - 内閣法
+  - 商法
+  - 国会法
+  - 国家公務員法
+  - 国家行政組織法
+  - 国家賠償法
+  - 土地収用法
+  - 地方公務員法
+  - 地方自治法
+  - 情報公開法
+  - 情報流通プラットフォーム対処法
+  - 憲法
+  - 戸籍法
+  - 民法
+  - 法の適用に関する通則法
+  - 番号法
+  - 行政不服審査法
+  - 行政事件訴訟法
+  - 行政代執行法
+  - 行政手続法
+  - 行政書士法
+  - 行政書士法施行規則
+  - 裁判員法
+  - 裁判所法
+  - 電子署名法
+
+# Real authorities that the reference corpus does not hold, each with the reason for citing it.
+outside: []
