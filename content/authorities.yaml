@@ -36,4 +36,6 @@ laws:
   - 電子署名法
 
 # Real authorities that the reference corpus does not hold, each with the reason for citing it.
-outside: []
+outside:
+  - name: 最判昭和48年10月18日
+    reason: The court records lack this judgment on full compensation (民集27巻9号1210頁), so it was checked against the judgment's text.
