@@ -39,3 +39,5 @@ laws:
 outside:
   - name: 最判昭和48年10月18日
     reason: The court records lack this judgment on full compensation (民集27巻9号1210頁), so it was checked against the judgment's text.
+  - name: 土壌汚染対策法
+    reason: The usual name of a leading case holds this law's article number, which the court's record confirms.
