@@ -1,0 +1,3 @@
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+require('@shopify/flash-list/jestSetup');
+require('fast-check').configureGlobal({ seed: 20271114 });
