@@ -1,0 +1,47 @@
+/** Finds the units that hold a query, and the place in each where the reader should open. */
+import type { Unit } from '../data/content';
+import { inlinesOf, parseEmphasis, parseMarkdown, type Block } from '../data/markdown';
+import { fold, holdsAll } from './search';
+
+export interface IndexedUnit {
+  unit: Unit;
+  /** Title and body, folded and without markup. */
+  folded: string;
+}
+
+const MARKUP = /\*\*|^(?:#{2,3}|-|\d+\.|>) |^\|[ :|-]+$/gm;
+
+export const indexUnits = (units: readonly Unit[]): IndexedUnit[] =>
+  units.map(unit => ({ unit, folded: fold(`${unit.title}\n${unit.body.replace(MARKUP, '').replaceAll('|', ' ')}`) }));
+
+export interface UnitHit {
+  unit: Unit;
+  count: number;
+  /** The line of the body with the first match, or the first line where only the title matches. */
+  line: number;
+}
+
+/** A match in the title comes first, then the units with most matches. */
+export function searchUnits(index: readonly IndexedUnit[], words: readonly string[]): UnitHit[] {
+  const inTitle = (hit: UnitHit): number => Number(holdsAll(fold(hit.unit.title), words));
+  return index
+    .filter(({ folded }) => words.length > 0 && holdsAll(folded, words))
+    .map(({ unit, folded }) => {
+      const bodyStart = folded.indexOf('\n') + 1;
+      const lead = folded.slice(bodyStart, Math.max(bodyStart, folded.indexOf(words[0], bodyStart)));
+      return { unit, count: folded.split(words[0]).length - 1, line: lead.split('\n').length - 1 };
+    })
+    .sort((a, b) => inTitle(b) - inTitle(a) || b.count - a.count);
+}
+
+const plainTextOf = (block: Block): string =>
+  inlinesOf(block)
+    .map(inline => parseEmphasis(inline).text)
+    .join('　');
+
+export const matchedText = ({ unit, line }: UnitHit): string =>
+  parseMarkdown(unit.body.split('\n')[line]).map(plainTextOf).join('');
+
+/** The first block that holds the first word, or -1. */
+export const firstMatchIn = (blocks: readonly Block[], words: readonly string[]): number =>
+  words.length ? blocks.findIndex(block => fold(plainTextOf(block)).includes(words[0])) : -1;
