@@ -1,0 +1,34 @@
+import type { PlanDay } from '../../data/records';
+import { compareText } from '../../study/lists';
+import { statusOf, workLeft, type PlanStatus } from '../../study/plan';
+import { selectIsOffered } from './access';
+import { derived, record, selectToday } from './base';
+import { selectAnsweredIds } from './practice';
+
+export interface PlanRow {
+  day: PlanDay;
+  left: string[];
+  status: PlanStatus;
+}
+
+const selectRowOf = derived(
+  [selectIsOffered, selectAnsweredIds, record('days'), selectToday],
+  (isOffered, answered, days, today) =>
+    (day: PlanDay): PlanRow => {
+      const isOpen = (id: string): boolean => isOffered(id) && !answered.has(id);
+      const left = day.done === undefined ? workLeft(day, days.find(day.date), isOpen) : [];
+      return { day, left, status: statusOf(day, left, today) };
+    },
+);
+
+export const selectPlanToday = derived([record('planDays'), selectToday, selectRowOf], (planDays, today, rowOf) => {
+  const day = planDays.find(today);
+  return day && rowOf(day);
+});
+
+export const selectPlanRows = derived([record('planDays'), selectRowOf], (planDays, rowOf) =>
+  planDays
+    .all()
+    .map(rowOf)
+    .sort((a, b) => compareText(a.day.date, b.day.date)),
+);

@@ -1,0 +1,32 @@
+/** Where each open session stands. One whose current question has left the bank is not offered for resuming. */
+import { bank } from '../../data/bank';
+import type { Question, QuickItem } from '../../data/content';
+import type { Attempt, OpenPractice, OpenQuick } from '../../data/records';
+import { derived, record } from './base';
+
+export interface PracticeStep {
+  open: OpenPractice;
+  question: Question;
+  /** Present once the question is answered. */
+  attempt?: Attempt;
+}
+
+export const selectPracticeStep = derived(
+  [record('practice'), record('attempts')],
+  (open, attempts): PracticeStep | undefined => {
+    const question = open && bank.questions.find(open.questionIds[open.index]);
+    if (!open || !question) return undefined;
+    return { open, question, attempt: open.verdictId === undefined ? undefined : attempts.find(open.verdictId) };
+  },
+);
+
+export interface QuickStep {
+  open: OpenQuick;
+  item: QuickItem;
+  answer?: boolean;
+}
+
+export const selectQuickStep = derived([record('quick')], (open): QuickStep | undefined => {
+  const item = open && bank.quickItems.find(open.questionIds[open.index]);
+  return open && item ? { open, item, answer: open.answers[item.id] } : undefined;
+});
