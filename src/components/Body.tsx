@@ -1,0 +1,41 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useContext, type PropsWithChildren, type ReactElement, type Ref } from 'react';
+import { ScrollView } from 'react-native';
+import { spaces } from '../theme/tokens';
+import { TouchContext } from './TouchWatch';
+
+const SCROLLING = {
+  contentContainerStyle: { paddingHorizontal: spaces.gutter, paddingBottom: spaces.gutter * 2 },
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
+const STAY_AT_OFFSET = { disabled: true };
+
+type Props = PropsWithChildren<{ ref?: Ref<ScrollView> }>;
+
+/** The part of a page that scrolls. */
+export function Body(props: Props): ReactElement {
+  return (
+    <ScrollView
+      className="flex-1"
+      tabIndex={0}
+      scrollEventThrottle={200}
+      onScroll={useContext(TouchContext)}
+      {...SCROLLING}
+      {...props}
+    />
+  );
+}
+
+/** A body that is a long list. Rows are reused, so they must keep no state of their own. */
+export function ListBody<Item>(props: FlashListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      tabIndex={0}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      onScroll={useContext(TouchContext)}
+      {...SCROLLING}
+      {...props}
+    />
+  );
+}

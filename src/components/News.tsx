@@ -1,0 +1,44 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Txt } from './Txt';
+
+const SHOWN_MS = 2800;
+
+const NewsContext = createContext<(text: string) => void>(() => {});
+
+/** Shows passing news in a toast. */
+export const useNews = (): ((text: string) => void) => useContext(NewsContext);
+
+export function NewsHost({ children }: PropsWithChildren): ReactElement {
+  const [news, setNews] = useState<{ text: string }>();
+  const { bottom } = useSafeAreaInsets();
+  const tell = useCallback((text: string): void => setNews({ text }), []);
+  useEffect(() => {
+    if (!news) return undefined;
+    AccessibilityInfo.announceForAccessibility(news.text);
+    const timer = setTimeout(() => setNews(undefined), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [news]);
+
+  return (
+    <NewsContext value={tell}>
+      {children}
+      {news && (
+        <View className="pointer-events-none absolute inset-x-gutter mb-24 items-center" style={{ bottom }}>
+          <Txt role="status" tone="paper" className="overflow-hidden rounded-button bg-ink px-4 py-3">
+            {news.text}
+          </Txt>
+        </View>
+      )}
+    </NewsContext>
+  );
+}

@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ColorScope } from '../theme/Look';
+import { spaces } from '../theme/tokens';
+import { Txt } from './Txt';
+
+type Props = PropsWithChildren<{ title: string; onClose: () => void; actions: ReactNode }>;
+
+/** A bottom sheet, open for as long as it is rendered. Its content scrolls and its actions stay in view. */
+export function Sheet({ title, onClose, actions, children }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <ColorScope>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-veil/60">
+          <Pressable
+            role="button"
+            aria-label="シートを閉じる"
+            className="min-h-20 flex-1 outline-none"
+            onPress={onClose}
+          />
+          <View
+            className="shrink gap-3 rounded-t-sheet border-t border-line bg-paper px-gutter pt-6"
+            style={{ paddingBottom: bottom + spaces.gutter }}
+          >
+            <Txt role="heading" kind="heading">
+              {title}
+            </Txt>
+            <ScrollView className="grow-0" tabIndex={0} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+            <View className="gap-2 pt-2">{actions}</View>
+          </View>
+        </KeyboardAvoidingView>
+      </ColorScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Config } from 'tailwindcss';
+import { palettes, radii, spaces } from './src/theme/tokens';
+
+const mapped = <T>(tokens: Record<string, T>, format: (value: T, name: string) => string): Record<string, string> =>
+  Object.fromEntries(Object.entries(tokens).map(([name, value]) => [name, format(value, name)]));
+
+const config: Config = {
+  content: ['./App.tsx', './src/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...mapped(palettes.light, (_, tone) => `rgb(var(--${tone}) / <alpha-value>)`),
+    },
+    borderRadius: mapped(radii, radius => `${radius}px`),
+    extend: { spacing: mapped(spaces, space => `${space}px`) },
+  },
+};
+
+export default config;
