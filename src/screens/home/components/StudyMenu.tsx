@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Row } from '../../../components';
+import { useOpenTab } from '../../../hooks/useOpenTab';
+import { usePractice } from '../../../hooks/usePractice';
+import { useAppSelector, useRecord, useToday } from '../../../store/hooks';
+import { selectPlanToday } from '../../../store/selectors/plan';
+import { selectDueIds } from '../../../store/selectors/review';
+import { DraftRows } from '../../memo/components/DraftRows';
+import { useOpenQuick } from '../../quick/useOpenQuick';
+
+function PlanRow(): ReactElement {
+  const navigation = useNavigation();
+  const practice = usePractice();
+  const today = useToday();
+  const plan = useRecord('plan');
+  const row = useAppSelector(selectPlanToday);
+  if (row?.left.length) {
+    return (
+      <Row
+        glyph="plan"
+        title="計画の続き"
+        detail={`今日の分は残り${row.left.length}問`}
+        onPress={() => practice.start({ questionIds: row.left })}
+      />
+    );
+  }
+  const restDay = row ? '今日の分は完了しました' : '今日の予定はありません';
+  const detail = plan && plan.examDate >= today ? restDay : '試験日から逆算して作ります';
+  return <Row glyph="plan" title="学習計画" detail={detail} onPress={() => navigation.navigate('Plan')} />;
+}
+
+export function StudyMenu(): ReactElement {
+  const navigation = useNavigation();
+  const practice = usePractice();
+  const openTab = useOpenTab();
+  const openQuick = useOpenQuick();
+  const due = useAppSelector(selectDueIds);
+  const quick = useRecord('quick');
+  const mock = useRecord('mock');
+  return (
+    <>
+      <DraftRows />
+      <Row
+        glyph="review"
+        title="今日の復習"
+        detail={due.length ? `${due.length}問を忘れる前に` : '今日の分はありません'}
+        onPress={() =>
+          due.length ? practice.start({ kind: 'review', questionIds: due }) : openTab('Review', { segment: 'due' })
+        }
+      />
+      <PlanRow />
+      <Row
+        glyph="quick"
+        title="一問一答"
+        detail={quick ? `${quick.index + 1}問目から再開` : '○×で10問。すきま時間に'}
+        onPress={openQuick}
+      />
+      <Row
+        glyph="mock"
+        title="模擬試験"
+        detail={mock ? '中断している模試があります' : '本試験と同じ60問・3時間'}
+        onPress={() => navigation.navigate('MockList')}
+      />
+    </>
+  );
+}

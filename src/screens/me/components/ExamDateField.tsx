@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { ActionButton, Field } from '../../../components';
+import type { Day } from '../../../data/records';
+import { useToday } from '../../../store/hooks';
+import { nextExamDay, partsOf } from '../../../study/days';
+import { longDate } from '../../../wording/formats';
+
+export const typedForm = (day: Day | null): string => (day ? partsOf(day).join('/') : '');
+
+interface Props<Typed extends FieldValues, Read> {
+  control: Control<Typed, unknown, Read>;
+  name: FieldPath<Typed>;
+  label: string;
+}
+
+/** A date that can be typed, or set to the next exam in one tap. */
+export function ExamDateField<Typed extends FieldValues, Read>({
+  control,
+  name,
+  label,
+}: Props<Typed, Read>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const [fillings, setFillings] = useState(0);
+  const next = nextExamDay(useToday());
+  const fill = (): void => {
+    field.onChange(typedForm(next));
+    setFillings(fillings + 1);
+  };
+  return (
+    <View className="gap-2">
+      <Field
+        key={fillings}
+        label={label}
+        placeholder="年/月/日"
+        hint="本試験は例年、11月の第2日曜日です。"
+        keyboardType="numbers-and-punctuation"
+        defaultValue={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+      />
+      <ActionButton look="second" label={`${longDate(next)}にする`} onPress={fill} />
+    </View>
+  );
+}
