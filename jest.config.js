@@ -1,3 +1,6 @@
+// A zone with daylight saving, where adding 24 hours is not adding a day.
+process.env.TZ = 'America/New_York';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',

@@ -75,7 +75,10 @@ export class Database {
     return this.some([...tx.singles], [...tx.tables]);
   }
 
-  /** For work in progress. If storage refuses it, this throws but the value stands, and goes with the next write. */
+  /**
+   * For work in progress. If storage refuses it, the value stands all the same and goes with the next write. Only the
+   * first refusal in a row throws, since there may be one at every keystroke.
+   */
   hold<Name extends SingleName>(name: Name, value: Singles[Name]): void {
     if (this.unsaved.length) this.commit(() => {});
     this.write([name], () => {

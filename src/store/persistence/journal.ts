@@ -34,17 +34,18 @@ export class Journal {
   private applied: number;
   /** Values that are not yet under their own keys. Reads see them first. */
   private pending: Writes = {};
+  private isHolding = false;
 
   constructor(private readonly storage: Storage) {
     const pointerText = storage.get(POINTER);
     const { version = FORMAT_VERSION } = decode(v.pick(Pointer, ['version']), pointerText) ?? {};
     if (version > FORMAT_VERSION) throw new NewerStoreError();
-    const pointer = decode(Pointer, pointerText);
-    // Without a pointer, the oldest generation is the whole one: a later one is a restore that never finished.
-    const found = pointer ? [pointer.generation] : this.generations();
-    this.hasPointer = pointer !== undefined;
+    const named = decode(Pointer, pointerText)?.generation ?? 0;
+    const found = storage.get(`g${named}/applied`) === undefined ? this.generations() : [named];
+    this.hasPointer = found.includes(named);
     this.isNew = found.length === 0;
-    this.generation = this.isNew ? 1 : Math.min(...found);
+    // Without a sound pointer, the oldest generation is the whole one: a later one is a restore that never finished.
+    this.generation = this.hasPointer ? named : (found.sort((a, b) => a - b)[0] ?? 1);
 
     const entryText = this.read('journal');
     const entry = decode(Entry, entryText);
@@ -82,10 +83,16 @@ export class Journal {
     }
   }
 
-  /** Saves one value. If that throws, the value still stands in memory and is saved with the next write. */
+  /** Saves one value, or else keeps it in memory for the next write. It throws only if nothing was kept so before. */
   hold(key: string, value: string): void {
+    const wasHolding = this.isHolding;
+    this.isHolding = true;
     this.pending[key] = value;
-    this.applyPending();
+    try {
+      this.applyPending();
+    } catch (error) {
+      if (!wasHolding) throw error;
+    }
   }
 
   /** Copies a value out of its generation, so that a replace does not remove it. */
@@ -108,6 +115,7 @@ export class Journal {
     try {
       await inSlices(values, 100, ([key, value]) => write(key, value()), onProgress);
       for (const [key, value] of Object.entries(lastValues())) write(key, value);
+      write('applied', '0');
       this.pointAt(next);
       this.pending = {};
       this.sequence = this.applied = 0;
@@ -141,5 +149,6 @@ export class Journal {
       this.storage.remove(this.place('journal'));
     }
     this.pending = {};
+    this.isHolding = false;
   }
 }
