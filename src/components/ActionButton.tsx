@@ -23,19 +23,21 @@ interface Props {
   disabled?: boolean;
   /** Shares a row with other buttons. */
   grow?: boolean;
+  /** For a button that is hit again and again without looking. */
+  tall?: boolean;
 }
 
-export function ActionButton({ label, onPress, look = 'main', glyph, disabled, grow }: Props): ReactElement {
+export function ActionButton({ label, onPress, look = 'main', glyph, disabled, grow, tall }: Props): ReactElement {
   const [resting, press] = useRestingPress(onPress);
   const { box, tone } = LOOKS[disabled ? 'off' : look];
   return (
     <Tappable
-      className={`flex-row items-center justify-center gap-2 rounded-button border px-3 py-3.5 ${box} ${grow ? 'flex-1' : ''}`}
+      className={`flex-row items-center justify-center gap-2 rounded-button border px-3 ${tall ? 'py-5' : 'py-3.5'} ${box} ${grow ? 'flex-1' : ''}`}
       disabled={disabled || resting}
       onPress={press}
     >
-      {glyph && <Glyph name={glyph} tone={tone} size={20} />}
-      <Txt bold tone={tone} className="shrink text-center">
+      {glyph && <Glyph name={glyph} tone={tone} size={tall ? 26 : 20} heavy={tall} />}
+      <Txt kind={tall ? 'heading' : 'plain'} bold tone={tone} className="shrink text-center">
         {label}
       </Txt>
     </Tappable>

@@ -1,11 +1,11 @@
-import { useContext, useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useLook } from '../theme/Look';
 import { grouped } from '../wording/formats';
 import { TouchContext } from './TouchWatch';
 import { Txt, useTextStyle } from './Txt';
 
-type InputProps = Omit<TextInputProps, 'value' | 'maxLength'>;
+type InputProps = Omit<TextInputProps, 'value' | 'maxLength'> & { ref?: Ref<TextInput> };
 
 /**
  * It takes no `value` or `maxLength`, since either breaks kana conversion. `defaultValue` is read once; a new `key`
@@ -36,12 +36,22 @@ export interface FieldProps extends InputProps {
   hint?: string;
   error?: string;
   counter?: { length: number; limit: number };
+  /** Takes all the height that the page and the keyboard leave. */
+  fills?: boolean;
 }
 
-export function Field({ label, hint, error, counter, className = '', ...input }: FieldProps): ReactElement {
+export function Field({
+  label,
+  hint,
+  error,
+  counter,
+  fills,
+  className = fills ? 'flex-1' : 'min-h-12',
+  ...input
+}: FieldProps): ReactElement {
   const isOver = counter !== undefined && counter.length > counter.limit;
   return (
-    <View className="gap-1.5">
+    <View className={fills ? 'flex-1 gap-1.5' : 'gap-1.5'}>
       <View className="flex-row items-end gap-2">
         <Txt kind="small" tone="muted" bold className="flex-1">
           {label}
@@ -54,7 +64,7 @@ export function Field({ label, hint, error, counter, className = '', ...input }:
       </View>
       <BareInput
         aria-label={label}
-        className={`rounded-button border bg-paper px-3 py-3 ${error || isOver ? 'border-wrong' : 'border-edge'} ${className || 'min-h-12'}`}
+        className={`rounded-button border bg-paper px-3 py-3 ${error || isOver ? 'border-wrong' : 'border-edge'} ${className}`}
         {...input}
       />
       {error ? (

@@ -14,7 +14,7 @@ interface Figure {
 /** A few figures side by side, between hairlines. */
 export function Figures({ items }: { items: Figure[] }): ReactElement {
   return (
-    <View className="flex-row border-y border-line py-3">
+    <View className="-mt-px flex-row border-y border-line py-3">
       {items.map(({ label, value, tone, onPress }, index) => {
         const box = `flex-auto items-center px-1 ${index ? 'border-l border-line' : ''}`;
         const content = (

@@ -14,5 +14,13 @@ export function FormField<Typed extends FieldValues, Read>({
   ...rest
 }: Props<Typed, Read>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  return <Field defaultValue={field.value} error={fieldState.error?.message} onChangeText={field.onChange} {...rest} />;
+  return (
+    <Field
+      ref={field.ref}
+      defaultValue={field.value}
+      error={fieldState.error?.message}
+      onChangeText={field.onChange}
+      {...rest}
+    />
+  );
 }

@@ -12,7 +12,7 @@ export function Gauge({ label, share }: { label: string; share: number }): React
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="h-[3px] bg-line"
+      className="-mt-px h-[3px] bg-line"
     >
       <View className="h-full bg-muted" style={{ width: `${percent}%` }} />
     </View>

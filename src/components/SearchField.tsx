@@ -18,7 +18,7 @@ export function SearchField({ label, query, onChange, onFocus }: Props): ReactEl
     onChange('');
   };
   return (
-    <View className="mx-gutter mb-1 flex-row items-center gap-1 rounded-button bg-wash pl-3">
+    <View className="mx-gutter my-2 flex-row items-center gap-1 rounded-button bg-wash pl-3">
       <Glyph name="search" size={18} />
       <BareInput
         key={clearings}

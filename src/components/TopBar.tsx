@@ -13,7 +13,7 @@ export function TopBar({ title, lead, children }: Props): ReactElement {
     if (navigation.isFocused()) navigation.goBack();
   };
   return (
-    <View className="min-h-[52px] flex-row items-center gap-1 px-1">
+    <View className="min-h-[52px] flex-row items-center gap-1 border-b border-line px-1">
       {lead ?? <GlyphButton glyph="back" label="戻る" onPress={goBack} />}
       <Txt role="heading" kind="heading" className="flex-1">
         {title}

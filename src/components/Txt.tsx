@@ -11,7 +11,8 @@ export interface TxtProps extends TextProps {
 
 export function useTextStyle(kind: TypeStyle, tone: Tone = 'ink', bold = typeScale[kind].bold): TextStyle {
   const { palette, textScale } = useLook();
-  const fontSize = Math.round(typeScale[kind].size * textScale);
+  // Figures are large enough as they are, and nothing grows past them.
+  const fontSize = Math.min(typeScale.figure.size, Math.round(typeScale[kind].size * textScale));
   const lineHeight = Math.ceil(fontSize * typeScale[kind].leading);
   return { color: palette[tone], fontFamily: bold ? fonts.bold : fonts.regular, fontSize, lineHeight };
 }

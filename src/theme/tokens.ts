@@ -69,7 +69,7 @@ export const fonts = { regular: 'BIZUDPGothic-Regular', bold: 'BIZUDPGothic-Bold
 
 /** Leading stays at 1.5 or more, below which Android clips this font. */
 export const typeScale = {
-  figure: { size: 34, leading: 1.5, bold: true },
+  figure: { size: 32, leading: 1.5, bold: true },
   title: { size: 21, leading: 1.5, bold: true },
   heading: { size: 17, leading: 1.5, bold: true },
   statement: { size: 18, leading: 1.75, bold: false },

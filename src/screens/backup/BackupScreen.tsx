@@ -26,7 +26,7 @@ export function BackupScreen(): ReactElement {
     <Page>
       <TopBar title="バックアップと復元" />
       <Body>
-        <Txt tone="muted" className="pt-2">
+        <Txt tone="muted" className="pt-4">
           学習データはこの端末の中だけにあります。機種変更やアプリの削除の前に、バックアップを作ってください。
         </Txt>
         <Group title="バックアップ">

@@ -25,7 +25,7 @@ export function RecoveryScreen(): ReactElement {
     <Page>
       <TopBar title="データの復旧" />
       <Body>
-        <Txt role="alert" kind="heading" className="py-2">
+        <Txt role="alert" kind="heading" className="pb-2 pt-4">
           学習データの一部を読み込めませんでした
         </Txt>
         <Txt>読み込めない部分には手を付けていません。どのデータで続けるかを選んでください。</Txt>

@@ -18,7 +18,7 @@ export function CitationScreen({ navigation, route }: StackProps<'Citation'>): R
   const practice = usePractice();
   const header = (
     <>
-      <Txt role="heading" kind="title" className="pt-2">
+      <Txt role="heading" kind="heading" className="pt-4">
         {citation}
       </Txt>
       <UnitLinks unitIds={unitIds} query={citation} />

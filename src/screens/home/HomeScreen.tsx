@@ -20,7 +20,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
     <Page>
       <TabTitle title="アキザクラ" lead={<CosmosMark size={28} />} />
       <Body>
-        <View className="flex-row flex-wrap items-center gap-3 pb-5 pt-2">
+        <View className="flex-row flex-wrap items-center gap-y-3 pb-5 pt-2">
           <ExamCountdown />
           <TargetRing />
         </View>

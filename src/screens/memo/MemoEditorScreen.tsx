@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import * as v from 'valibot';
-import { ActionButton, Body, Footer, FormField, Page, Row, TopBar, useAsk, useNews } from '../../components';
+import { ActionButton, Footer, FormField, Page, Row, TopBar, useAsk, useNews } from '../../components';
 import { lengthOf, MEMO_LIMIT } from '../../data/records';
 import { useStudyTime } from '../../hooks/useStudyTime';
 import type { StackProps } from '../../navigation/routes';
@@ -65,7 +65,9 @@ export function MemoEditorScreen({ navigation, route: { params: target } }: Stac
   return (
     <Page>
       <TopBar title={memo ? 'メモを編集' : 'メモを書く'}>{text ? <CopyButton text={text} /> : null}</TopBar>
-      <Body>
+
+      <View className="flex-1 gap-3 px-gutter pb-3">
+        <Row glyph="textbook" title={source.name} onPress={source.open} />
         <FormField
           control={control}
           name="text"
@@ -73,11 +75,11 @@ export function MemoEditorScreen({ navigation, route: { params: target } }: Stac
           placeholder="覚えておきたいこと、間違えた理由など"
           multiline
           autoFocus={!memo}
-          className="max-h-64 min-h-48"
+          fills
           counter={{ length: lengthOf(memoTextOf(text)), limit: MEMO_LIMIT }}
         />
-        <Row glyph="textbook" title={source.name} onPress={source.open} />
-      </Body>
+      </View>
+
       <Footer>
         <View className="flex-row gap-2">
           {memo && (

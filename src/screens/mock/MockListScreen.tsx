@@ -19,7 +19,7 @@ export function MockListScreen({ navigation }: StackProps<'MockList'>): ReactEle
 
   const header = (
     <>
-      <Txt tone="muted" className="py-2">
+      <Txt tone="muted" className="pb-2 pt-4">
         {`本試験と同じ60問・3時間です。合計${PASS_LINES.total}点、法令等${PASS_LINES.law}点、基礎知識${PASS_LINES.basic}点のすべてに届けば合格です。受験した回の問題は、演習にも加わります。`}
       </Txt>
       <MockSets />

@@ -56,17 +56,15 @@ export function MockScreen({ navigation }: StackProps<'Mock'>): ReactElement {
 
   return (
     <Page>
-      <View className="border-b border-line">
-        <TopBar title={`問${index + 1}`} lead={<GlyphButton glyph="pause" label="中断する" onPress={pause} />}>
-          <Countdown onTimeUp={onTimeUp} />
-          <GlyphButton
-            glyph="flag"
-            label="あとで見直す"
-            checked={mock.flagged.includes(question.id)}
-            onPress={() => dispatch(toggleMockFlag(question.id))}
-          />
-        </TopBar>
-      </View>
+      <TopBar title={`問${index + 1}`} lead={<GlyphButton glyph="pause" label="中断する" onPress={pause} />}>
+        <Countdown onTimeUp={onTimeUp} />
+        <GlyphButton
+          glyph="flag"
+          label="あとで見直す"
+          checked={mock.flagged.includes(question.id)}
+          onPress={() => dispatch(toggleMockFlag(question.id))}
+        />
+      </TopBar>
       <QuestionView
         key={question.id}
         question={question}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Txt } from '../../components';
 import { KANA } from '../../data/content';
 
@@ -15,12 +15,27 @@ const BLANK = /(?<!空欄|］〜|空欄［.］[・、]?|空欄［.］及び)［(
 
 export const blankLabel = (blank: number): string => `［${KANA[blank]}］`;
 
+const ASKED_FOR = /(妥当でないもの|妥当なもの|誤っているもの|正しいもの)/;
+
+/** Whether the true or the false option is wanted is the easiest thing to misread on a train. */
+function Plain({ text }: { text: string }): ReactNode {
+  return text.split(ASKED_FOR).map((piece, index) =>
+    index % 2 ? (
+      <Txt key={index} kind="reading" bold>
+        {piece}
+      </Txt>
+    ) : (
+      piece
+    ),
+  );
+}
+
 /** A question's text, with its blanks set off. */
 export function Stem({ text, terms = [], current, onPressBlank }: Props): ReactElement {
   return (
     <Txt kind="reading">
       {text.split(BLANK).map((piece, index) => {
-        if (index % 2 === 0) return piece;
+        if (index % 2 === 0) return <Plain key={index} text={piece} />;
         const blank = KANA.findIndex(label => label === piece);
         const term = terms[blank];
         return (

@@ -36,11 +36,11 @@ export function QuickScreen(): ReactElement {
       <Footer>
         {answer === undefined ? (
           <View className="flex-row gap-2">
-            <ActionButton grow glyph="ring" label="正しい" onPress={() => dispatch(answerQuick(true))} />
-            <ActionButton grow glyph="close" label="誤り" onPress={() => dispatch(answerQuick(false))} />
+            <ActionButton tall grow glyph="ring" label="正しい" onPress={() => dispatch(answerQuick(true))} />
+            <ActionButton tall grow glyph="close" label="誤り" onPress={() => dispatch(answerQuick(false))} />
           </View>
         ) : (
-          <ActionButton label={open.index + 1 < open.questionIds.length ? '次へ' : '結果を見る'} onPress={next} />
+          <ActionButton tall label={open.index + 1 < open.questionIds.length ? '次へ' : '結果を見る'} onPress={next} />
         )}
       </Footer>
     </Page>

@@ -24,7 +24,7 @@ export function History({ question }: { question: Question }): ReactElement | nu
     <>
       <Group title="復習の予定">
         <Row title="次の復習" value={card.due <= today ? '今日' : nearDate(card.due, today)} />
-        {mistake && <Row title="間違いノート" value={clearingOf(mistake)} />}
+        {mistake && <Row title="間違いノート" detail={clearingOf(mistake)} />}
       </Group>
       <Group title="最近の解答">
         {attempts.map(({ id, correct, day, given, points, seconds }) => (

@@ -52,7 +52,7 @@ function useNextStep(): Step {
   if (due.length)
     return {
       title: '今日の復習を始める',
-      detail: `復習する問題が${due.length}問あります`,
+      detail: `残り${due.length}問`,
       take: () => start({ kind: 'review', questionIds: due }),
     };
   if (planned.length)
@@ -64,7 +64,7 @@ function useNextStep(): Step {
   if (finalCheck.length) {
     return {
       title: '直前総点検を始める',
-      detail: `点検する問題が${finalCheck.length}問あります`,
+      detail: `残り${finalCheck.length}問`,
       take: () => start({ kind: 'review', questionIds: finalCheck }),
     };
   }

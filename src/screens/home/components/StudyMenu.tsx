@@ -44,7 +44,7 @@ export function StudyMenu(): ReactElement {
       <Row
         glyph="review"
         title="今日の復習"
-        detail={due.length ? `${due.length}問を忘れる前に` : '今日の分はありません'}
+        detail={due.length ? `忘れかけている${due.length}問` : '今日の分はありません'}
         onPress={() =>
           due.length ? practice.start({ kind: 'review', questionIds: due }) : openTab('Review', { segment: 'due' })
         }

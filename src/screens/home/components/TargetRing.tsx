@@ -7,18 +7,18 @@ import { selectStudyToday } from '../../../store/selectors/progress';
 import { wholeMinutes } from '../../../study/studyTime';
 import { useLook } from '../../../theme/Look';
 
-const SIZE = 112;
+const SIZE = 104;
 
 export function TargetRing(): ReactElement {
-  const { palette, textScale } = useLook();
+  const { palette } = useLook();
   const { fontScale } = useWindowDimensions();
   const minutes = useAppSelector(state => wholeMinutes(selectStudyToday(state)?.seconds));
   const target = useAppSelector(state => state.records.settings.dailyTargetMin);
   return (
     <View accessible role="img" aria-label={`今日の学習 ${minutes}分、目標 ${target}分`}>
       <CircularProgress
-        size={SIZE * textScale * Math.max(1, fontScale)}
-        width={8}
+        size={SIZE * Math.max(1, fontScale)}
+        width={6}
         rotation={0}
         lineCap="round"
         fill={(100 * minutes) / target}
@@ -28,9 +28,9 @@ export function TargetRing(): ReactElement {
         {() => (
           <View className="items-center">
             <Txt kind="tiny" tone="muted">
-              {minutes >= target ? '目標達成' : '今日'}
+              {minutes >= target ? '達成' : '今日'}
             </Txt>
-            <Txt kind="title">{`${minutes}分`}</Txt>
+            <Txt kind="heading">{`${minutes}分`}</Txt>
             <Txt kind="tiny" tone="muted">{`/ ${target}分`}</Txt>
           </View>
         )}

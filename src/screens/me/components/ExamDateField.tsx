@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { ActionButton, Field } from '../../../components';
+import { Chips, Field } from '../../../components';
 import type { Day } from '../../../data/records';
 import { useToday } from '../../../store/hooks';
 import { nextExamDay, partsOf } from '../../../study/days';
@@ -24,14 +24,15 @@ export function ExamDateField<Typed extends FieldValues, Read>({
   const { field, fieldState } = useController({ control, name });
   const [fillings, setFillings] = useState(0);
   const next = nextExamDay(useToday());
-  const fill = (): void => {
-    field.onChange(typedForm(next));
+  const fill = ([text = '']: string[]): void => {
+    field.onChange(text);
     setFillings(fillings + 1);
   };
   return (
     <View className="gap-2">
       <Field
         key={fillings}
+        ref={field.ref}
         label={label}
         placeholder="年/月/日"
         hint="本試験は例年、11月の第2日曜日です。"
@@ -40,7 +41,14 @@ export function ExamDateField<Typed extends FieldValues, Read>({
         error={fieldState.error?.message}
         onChangeText={field.onChange}
       />
-      <ActionButton look="second" label={`${longDate(next)}にする`} onPress={fill} />
+      <Chips
+        label="試験日の候補"
+        options={[typedForm(next)]}
+        nameOf={() => `次回 ${longDate(next)}`}
+        value={field.value === typedForm(next) ? [field.value] : []}
+        onChange={fill}
+        withAll={false}
+      />
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function MemoRow({ memo, words }: { memo: Memo; words: readonly string[] 
         <Txt kind="small" tone="muted" bold>
           {source.name}
         </Txt>
-        <Prose numberOfLines={4} text={snippetOf(text.replace(/\s*\n\s*/g, ' '), words)} words={words} />
+        <Prose text={snippetOf(text.replace(/\s*\n\s*/g, ' '), words)} words={words} />
       </Tappable>
       <View className="-mr-3 flex-row items-center">
         <Txt kind="small" tone="muted" className="flex-1">

@@ -40,7 +40,7 @@ export function PlanDays({ plan, onReplan }: { plan: Plan; onReplan: () => void 
       )}
       <LoadNote perDay={Math.max(0, ...ahead.map(row => row.left.length))} />
       <UnitLinks title="今日の単元" unitIds={current?.day.entries.flatMap(entry => entry.unitIds) ?? []} />
-      <View className="pt-6">
+      <View className="pb-1 pt-6">
         <Segments
           label="表示する期間"
           options={SIDES}

@@ -58,7 +58,7 @@ export function PlanForm({ onMade }: { onMade: () => void }): ReactElement {
       <Body>
         <Txt
           tone="muted"
-          className="pb-4 pt-2"
+          className="py-4"
         >{`未解答の${grouped(remaining)}問を、試験の前日までに割り振ります。苦手な2科目は早めに回します。`}</Txt>
         {isPast && <Note text="設定していた試験日を過ぎました。次の試験日を入力してください。" />}
         <ExamDateField control={control} name="examDate" label="試験日" />

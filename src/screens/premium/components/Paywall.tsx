@@ -45,7 +45,7 @@ export function Paywall({ reason = 'none', onBought }: Props): ReactElement {
     <Page>
       <TopBar title="プレミアム" />
       <Body>
-        <Txt role="heading" kind="title" className="py-2">
+        <Txt role="heading" kind="title" className="pb-2 pt-4">
           {premium ? `${held ? PRODUCT_NAMES[held] : 'プレミアム'}を利用中です` : HEADLINES[reason]}
         </Txt>
         {!premium && (

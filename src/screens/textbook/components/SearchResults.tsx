@@ -29,7 +29,7 @@ export const SearchResults = memo(({ query }: { query: string }): ReactElement =
           onPress={() => navigation.navigate('Unit', { unitId: hit.unit.id, query })}
         >
           <Prose kind="plain" bold text={hit.unit.title} words={words} />
-          <Prose kind="small" numberOfLines={3} text={snippetOf(matchedText(hit), words)} words={words} />
+          <Prose kind="small" text={snippetOf(matchedText(hit), words)} words={words} />
         </Row>
       )}
     />
