@@ -41,3 +41,5 @@ outside:
     reason: The court records lack this judgment on full compensation (民集27巻9号1210頁), so it was checked against the judgment's text.
   - name: 土壌汚染対策法
     reason: The usual name of a leading case holds this law's article number, which the court's record confirms.
+  - name: 家事事件手続法
+    reason: The rule that conciliation must precede a divorce suit stands in this law, and the exam has asked it with the Civil Code's divorce rules.
