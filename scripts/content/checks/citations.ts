@@ -21,6 +21,13 @@ export function checkCitationForm(source: Source): string[] {
   );
 }
 
+/** A note that marks one paragraph stale spares a citation of another. */
+function isSpared(citation: string, staleNote: string): boolean {
+  const stale = /^Paragraph (\d+) .*The other paragraphs can be used/.exec(staleNote)?.[1];
+  const cited = /(\d+)項/.exec(citation)?.[1];
+  return stale !== undefined && cited !== undefined && stale !== cited;
+}
+
 export function checkCitationsResolve(source: Source, corpus: Corpus): string[] {
   const find = citationFinder(source.authorities.laws);
   const outside = new Set(source.authorities.outside.map(authority => authority.name));
@@ -29,7 +36,7 @@ export function checkCitationsResolve(source: Source, corpus: Corpus): string[] 
     if (outside.has(citation.replace(/〔.*/, ''))) return '';
     const found = corpus.citations(citation)[0]?.found ?? [];
     if (!found.length) return 'does not resolve';
-    if (found[0].stale) return `is stale: ${found[0].stale}`;
+    if (found[0].stale && !isSpared(citation, found[0].stale)) return `is stale: ${found[0].stale}`;
     const names = corpus.leadingCases.filter(({ date }) => date === citation).map(({ name }) => `〔${name}〕`);
     return names.length ? `needs its name: ${names.join(' or ')}, or its own if it is another case of that day` : '';
   }
