@@ -43,3 +43,5 @@ outside:
     reason: The usual name of a leading case holds this law's article number, which the court's record confirms.
   - name: 家事事件手続法
     reason: The rule that conciliation must precede a divorce suit stands in this law, and the exam has asked it with the Civil Code's divorce rules.
+  - name: 最大判令和6年7月3日
+    reason: This judgment on the former Eugenic Protection Act (民集78巻3号) is later than the court records, so it was checked against passages of the judgment's text.
