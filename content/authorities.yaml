@@ -45,3 +45,5 @@ outside:
     reason: The rule that conciliation must precede a divorce suit stands in this law, and the exam has asked it with the Civil Code's divorce rules.
   - name: 最大判令和6年7月3日
     reason: This judgment on the former Eugenic Protection Act (民集78巻3号) is later than the court records, so it was checked against passages of the judgment's text.
+  - name: 行政不服審査法施行令
+    reason: The number of copies of a review request and the written proof of a representative's authority stand in this order.
