@@ -47,3 +47,7 @@ outside:
     reason: This judgment on the former Eugenic Protection Act (民集78巻3号) is later than the court records, so it was checked against passages of the judgment's text.
   - name: 行政不服審査法施行令
     reason: The number of copies of a review request and the written proof of a representative's authority stand in this order.
+  - name: 国税通則法
+    reason: This law says which rules of the Administrative Procedure Act apply to national tax dispositions.
+  - name: 生活保護法
+    reason: This law says which rules of the Administrative Procedure Act apply when public assistance is ended.
