@@ -81,7 +81,7 @@ module.exports = {
     },
     { files: ['__tests__/**/*.js', 'jest.setup.js'], env: { jest: true, node: true, es2022: true } },
     {
-      files: ['dev/**/*.{ts,tsx,js}', 'e2e/**/*.js', 'bench/**/*.ts', 'scripts/**/*.ts'],
+      files: ['dev/**/*.{ts,tsx,js}', 'e2e/**/*.js', 'bench/**/*.{ts,js}', 'scripts/**/*.ts'],
       env: { browser: true, node: true, es2022: true },
     },
   ],

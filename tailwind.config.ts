@@ -13,6 +13,8 @@ const config: Config = {
       transparent: 'transparent',
       ...mapped(palettes.light, (_, tone) => `rgb(var(--${tone}) / <alpha-value>)`),
     },
+    // Text takes its colour from `Txt`. As a class, the tone `right` would collide with the alignment `text-right`.
+    textColor: {},
     borderRadius: mapped(radii, radius => `${radius}px`),
     extend: { spacing: mapped(spaces, space => `${space}px`) },
   },

@@ -15,7 +15,8 @@ body {
   line-break: strict;
 }
 input:not([type='checkbox']),
-textarea {
+textarea,
+[aria-label='シートを閉じる'] {
   outline: none;
 }
 .waiting {

@@ -16,7 +16,7 @@ export function Figures({ items }: { items: Figure[] }): ReactElement {
   return (
     <View className="-mt-px flex-row border-y border-line py-3">
       {items.map(({ label, value, tone, onPress }, index) => {
-        const box = `flex-auto items-center px-1 ${index ? 'border-l border-line' : ''}`;
+        const box = `shrink grow items-center px-1 ${index ? 'border-l border-line' : ''}`;
         const content = (
           <>
             <Txt kind="small" tone="muted" className="text-center">

@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 
 /** A screen's frame, clear of the status bar, the home bar and the keyboard. */
 export function Page({ children }: PropsWithChildren): ReactElement {
@@ -10,9 +11,7 @@ export function Page({ children }: PropsWithChildren): ReactElement {
   const insets = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: isOverTabBar ? 0 : bottom };
   return (
     <View className="flex-1 bg-paper" style={insets}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
-        {children}
-      </KeyboardAvoidingView>
+      <AboveKeyboard>{children}</AboveKeyboard>
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function Segments<T extends string | number>({
             key={option}
             role="radio"
             aria-checked={checked}
-            className={`flex-auto items-center justify-center rounded-button border px-2 py-1 ${checked ? 'border-accent bg-accent-wash' : 'border-transparent bg-transparent'}`}
+            className={`shrink grow items-center justify-center rounded-button border px-2 py-1 ${checked ? 'border-accent bg-accent-wash' : 'border-transparent bg-transparent'}`}
             onPress={() => onChange(option)}
           >
             <Txt kind="small" tone={checked ? 'accent' : 'ink'} bold={checked} className="text-center">

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ColorScope } from '../theme/Look';
 import { spaces } from '../theme/tokens';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Txt } from './Txt';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void; actions: ReactNode }>;
@@ -13,13 +14,9 @@ export function Sheet({ title, onClose, actions, children }: Props): ReactElemen
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <ColorScope>
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-veil/60">
-          <Pressable
-            role="button"
-            aria-label="シートを閉じる"
-            className="min-h-20 flex-1 outline-none"
-            onPress={onClose}
-          />
+        <View className="absolute inset-0 bg-veil/60" />
+        <AboveKeyboard>
+          <Pressable role="button" aria-label="シートを閉じる" className="min-h-20 flex-1" onPress={onClose} />
           <View
             className="shrink gap-3 rounded-t-sheet border-t border-line bg-paper px-gutter pt-6"
             style={{ paddingBottom: bottom + spaces.gutter }}
@@ -32,7 +29,7 @@ export function Sheet({ title, onClose, actions, children }: Props): ReactElemen
             </ScrollView>
             <View className="gap-2 pt-2">{actions}</View>
           </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </ColorScope>
     </Modal>
   );

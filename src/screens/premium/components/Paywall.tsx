@@ -58,7 +58,7 @@ export function Paywall({ reason = 'none', onBought }: Props): ReactElement {
           detail="60問・3時間。合格基準で判定します"
         />
         {isSubscriber && (
-          <Note text="プランの変更と解約は、ストアで行います。買い切りを購入しても、いまのプランは自動では解約されません。二重に支払わないよう、ストアで解約してください。">
+          <Note text="解約はストアで行います。買い切りを購入しても、いまのプランは自動では解約されません。二重に支払わないよう、ストアで解約してください。">
             <ActionButton look="second" label="ストアでプランを管理" onPress={billing.openSubscriptions} />
           </Note>
         )}

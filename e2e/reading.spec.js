@@ -1,0 +1,79 @@
+const units = require('../assets/content/units.json');
+const { expect, test } = require('./support/test');
+
+test.beforeEach(({ learner }) => learner.onboard());
+
+test('check 6: a keyword of one unit lists that unit with a highlighted snippet, which opens the reader at the match', async ({
+  learner,
+}) => {
+  const unit = units.find(({ id }) => id === 'civil-property');
+  const keyword = Array.from(unit.body.matchAll(/\*\*([一-龠]{3,})\*\*/g), match => match[1]).findLast(
+    word => unit.body.indexOf(word) > 4000 && units.filter(other => other.body.includes(word)).length === 1,
+  );
+  await learner.tab('テキスト');
+  await learner.type('テキストを検索', keyword);
+  await expect(learner.control('button', /か所$/)).toHaveCount(1);
+  await expect(learner.part('highlight').first()).toHaveText(keyword);
+  await learner.tap(/か所$/);
+  await expect(learner.control('heading', unit.title)).toBeVisible();
+  await expect(learner.part('highlight').first()).toBeInViewport();
+  await learner.tap(/^関連問題を解く/);
+  expect((await learner.question()).unitIds).toContain(unit.id);
+});
+
+test('check 7: a memo from an explanation is in the memo book, where it is found, copied and deleted', async ({
+  learner,
+  page,
+}) => {
+  const text = 'ＡＤＲは<b>裁判外</b>の**手続**\n民法1条';
+  await learner.practise('5肢択一');
+  const question = await learner.answer(true);
+  await learner.writeMemo(text);
+  await learner.writeMemo('別のメモ');
+  await learner.endSession();
+  await learner.tab('マイページ');
+  await learner.tap('メモ帳');
+  await learner.type('メモを検索', 'adr');
+  await expect(learner.control('button', 'メモをコピー')).toHaveCount(1);
+  await expect(learner.part('highlight')).toHaveText('ＡＤＲ');
+  await learner.tap('元の問題を開く');
+  await learner.sees(question.explanation);
+  await learner.sees(text);
+  await learner.tap('戻る');
+  await learner.tap('メモをコピー');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(text);
+  await learner.tap('メモを削除');
+  await learner.tap('削除する');
+  await learner.sees('見つかりませんでした');
+  expect(await learner.rows('memos')).toMatchObject([{ text: '別のメモ' }]);
+});
+
+test('an unsaved memo survives a kill, is not left without a question, and is refused past 2,000 characters', async ({
+  learner,
+  page,
+}) => {
+  const long = 'あ'.repeat(2001);
+  await learner.tab('テキスト');
+  await learner.tap(/^基礎法学/);
+  await learner.tap('この単元のメモを書く');
+  await learner.type('メモの内容', long);
+  await learner.tap('保存');
+  await learner.sees(/あと1字減らしてください/);
+  await learner.restart();
+  await learner.tap(/^書きかけのメモ/);
+  await expect(page.getByLabel('メモの内容')).toHaveValue(long);
+  await learner.type('メモの内容', '短くした');
+  await learner.tap('戻る');
+  await learner.tap('保存して閉じる');
+  await learner.tab('マイページ');
+  await learner.tap('メモ帳');
+  await learner.tap(/短くした/);
+  await learner.type('メモの内容', '捨てる変更');
+  await learner.tap('戻る');
+  await learner.tap('保存せずに閉じる');
+  await learner.tap(/短くした/);
+  await learner.tap('削除');
+  await learner.tap('削除する');
+  await learner.sees('メモはまだありません');
+  expect(await learner.record('memoDrafts')).toEqual([]);
+});
