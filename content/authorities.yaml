@@ -51,3 +51,5 @@ outside:
     reason: This law says which rules of the Administrative Procedure Act apply to national tax dispositions.
   - name: 生活保護法
     reason: This law says which rules of the Administrative Procedure Act apply when public assistance is ended.
+  - name: 最判令和7年6月27日
+    reason: This judgment on the cut in public assistance standards is later than the court records, so it was checked against its published headnotes and quoted passages.
