@@ -214,7 +214,7 @@ test('kana longer than the limit can be typed and converted, and only a long ans
   await learner.sees('0 / 20点');
   await learner.tap('2点上げる');
   await learner.tap('採点を確定する');
-  await expect(learner.part('verdict')).toHaveText('不正解2 / 20点');
+  await expect(learner.part('verdict')).toHaveText('× 不正解2 / 20点');
 });
 
 test('setup counts the matches as filters change, remembers them, and draws only on them', async ({ learner }) => {

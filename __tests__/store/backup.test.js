@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { exportBackup, pickBackup, restore } from '../../src/store/actions/backup';
+import { admitToMock } from '../../src/store/actions/mock';
+import { buy } from '../../src/store/actions/premium';
 import { readBackup } from '../../src/store/backup/format';
 import { selectAllowance, selectPremium } from '../../src/store/selectors/access';
 import { selectPlanRows } from '../../src/store/selectors/plan';
@@ -32,7 +34,7 @@ function edited(edit, base = text) {
   return JSON.stringify(file);
 }
 
-const ownPart = phone => ({ ...afterRestart(phone), entitlement: null, quota: null });
+const ownPart = phone => ({ ...afterRestart(phone), entitlement: null, quota: null, mockAdmitted: null });
 
 test.each([
   ['as written', file => file],
@@ -163,4 +165,13 @@ test('a backup mutated in 3,000 ways is restored whole, or refused with no chang
     { numRuns: 3000 },
   );
   expect(Math.min(outcomes.restored, outcomes.refused)).toBeGreaterThan(300);
+});
+
+test('a mock that came in a backup is kept, waits for premium, and can then be finished after it lapses', async () => {
+  const app = await restoreInto(newLearner(), text);
+  expect(app.dispatch(admitToMock())).toBe(false);
+  await app.dispatch(buy('monthly'));
+  expect(app.dispatch(admitToMock())).toBe(true);
+  app.wait(40 * 86_400);
+  expect([app.dispatch(admitToMock()), app.select(selectPremium)]).toEqual([true, false]);
 });

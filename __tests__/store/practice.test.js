@@ -9,7 +9,7 @@ import { answerQuick, nextQuick, startQuick } from '../../src/store/actions/quic
 import { beginStudy } from '../../src/store/actions/studyTime';
 import { selectAllowance, selectPremium } from '../../src/store/selectors/access';
 import { selectPlanRows, selectPlanToday } from '../../src/store/selectors/plan';
-import { selectBookmarkedIds } from '../../src/store/selectors/practice';
+import { selectBookmarkedIds, selectUnanswered } from '../../src/store/selectors/practice';
 import { selectStreak } from '../../src/store/selectors/progress';
 import { selectDueIds } from '../../src/store/selectors/review';
 import { selectQuickStep } from '../../src/store/selectors/sessions';
@@ -160,4 +160,23 @@ test('replanning keeps past days as they were, and hands a missed day to the day
       .slice(0, 3)
       .map(row => row.status),
   ).toEqual(['done', 'missed', 'done']);
+});
+
+test("a plan made after practice, or after today's work, still serves every unanswered question", () => {
+  const app = newLearner();
+  const plan = { examDate: '2027-11-14', weekdays: [0, 1, 2, 3, 4, 5, 6] };
+  const served = () =>
+    app
+      .select(selectPlanRows)
+      .flatMap(row => row.left)
+      .sort();
+  offered
+    .filter(question => question.subject === 'admin')
+    .slice(0, 5)
+    .forEach(question => app.answer(question, true));
+  app.dispatch(makePlan(plan));
+  expect(served()).toEqual(idsOf(app.select(selectUnanswered)).sort());
+  app.select(selectPlanToday).left.forEach(id => app.answer({ id }, true));
+  app.dispatch(makePlan(plan));
+  expect([served(), app.select(selectPlanToday).status]).toEqual([idsOf(app.select(selectUnanswered)).sort(), 'done']);
 });

@@ -32,10 +32,12 @@ test('a daily reminder skips a time that has passed, and keeps its hour across d
 test('the streak warning is at 20:00, and is dropped for today once today counts', async () => {
   expect((await waiting()).streak[0].day).toBe('2027-03-10');
   app.answer(offered[0], true);
+  app.wait(86_400);
+  app.answer(offered[0], true);
   const { streak } = await waiting();
   expect([streak[0].day, streak[0].title, hoursOf(streak)]).toEqual([
-    '2027-03-11',
-    '1日間の連続学習が途切れそうです',
+    '2027-03-12',
+    '2日間の連続学習が途切れそうです',
     new Set(['20:00']),
   ]);
 });

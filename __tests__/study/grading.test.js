@@ -89,10 +89,11 @@ test('a stored seed gives the order that it gave when it was stored', () => {
   expect(optionOrder(single, 123456).join()).toBe('1,4,3,2,0');
 });
 
-test('a subject is ranked only from its tenth first attempt', () => {
+test('a subject is ranked only from its tenth first attempt, and a perfect one is not weak', () => {
   const tallies = {
     basic: { answered: 9, correct: 0 },
     admin: { answered: 10, correct: 8 },
+    general: { answered: 10, correct: 10 },
     civil: { answered: 20, correct: 9 },
   };
   expect(weakestSubjects(tallies)).toEqual(['civil', 'admin']);

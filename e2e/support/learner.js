@@ -175,7 +175,7 @@ class Learner {
       for (const { element } of isCorrect ? question.rubric : []) await this.text(element).click();
       await this.tap('採点を確定する');
     }
-    await expect(this.part('verdict')).toHaveText(isCorrect ? /^正解/ : /^不正解/);
+    await expect(this.part('verdict')).toHaveText(isCorrect ? /^○ 正解/ : /^× 不正解/);
     return question;
   }
 
@@ -190,7 +190,7 @@ class Learner {
     const statement = await this.part('statement').textContent();
     const item = quickItems.find(other => other.statement === statement);
     await this.tap(item.isTrue === isCorrect ? '正しい' : '誤り');
-    await expect(this.part('verdict')).toHaveText(isCorrect ? /^正解/ : /^不正解/);
+    await expect(this.part('verdict')).toHaveText(isCorrect ? /^○ 正解/ : /^× 不正解/);
     return item;
   }
 

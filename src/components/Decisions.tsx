@@ -1,6 +1,14 @@
-import { createContext, useCallback, useContext, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useReducer,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { ActionButton, type ButtonLook } from './ActionButton';
-import { Sheet } from './Sheet';
+import { Sheet, SheetCountContext } from './Sheet';
 import { Txt } from './Txt';
 
 interface Decision {
@@ -18,6 +26,8 @@ export const useAsk = (): ((decision: Decision) => void) => useContext(AskContex
 
 export function DecisionHost({ children }: PropsWithChildren): ReactElement {
   const [decision, setDecision] = useState<Decision>();
+  // iOS never presents a second modal beside a first, so a decision waits for a screen's own sheet to close.
+  const [openSheets, countSheet] = useReducer((open: number, change: number) => open + change, 0);
   const close = useCallback((): void => setDecision(undefined), []);
   const { choices = [], dismiss = 'キャンセル' } = decision ?? {};
   const actions = (
@@ -34,8 +44,8 @@ export function DecisionHost({ children }: PropsWithChildren): ReactElement {
   );
   return (
     <AskContext value={setDecision}>
-      {children}
-      {decision && (
+      <SheetCountContext value={countSheet}>{children}</SheetCountContext>
+      {decision && openSheets === 0 && (
         <Sheet title={decision.title} onClose={close} actions={actions}>
           <Txt>{decision.text}</Txt>
         </Sheet>

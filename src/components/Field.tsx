@@ -1,9 +1,10 @@
-import { useContext, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useContext, useRef, useState, type ReactElement, type Ref } from 'react';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { useLook } from '../theme/Look';
 import { grouped } from '../wording/formats';
 import { TouchContext } from './TouchWatch';
 import { Txt, useTextStyle } from './Txt';
+import { useAnnouncement } from './useAnnouncement';
 
 type InputProps = Omit<TextInputProps, 'value' | 'maxLength'> & { ref?: Ref<TextInput> };
 
@@ -12,17 +13,23 @@ type InputProps = Omit<TextInputProps, 'value' | 'maxLength'> & { ref?: Ref<Text
  * resets it.
  */
 export function BareInput({ defaultValue, onChangeText, ...rest }: InputProps): ReactElement {
-  const [firstValue] = useState(defaultValue);
   const onTouch = useContext(TouchContext);
-  const { palette } = useLook();
+  const { palette, scheme, textScale } = useLook();
+  // When its font or colour changes, a phone's field goes back to `defaultValue`. So it starts afresh from its text.
+  const look = [scheme, textScale, useWindowDimensions().fontScale].join();
+  const latest = useRef(defaultValue);
+  const [start, setStart] = useState({ look, text: defaultValue });
+  if (start.look !== look) setStart({ look, text: latest.current });
   const { lineHeight, ...font } = useTextStyle('reading');
   return (
     <TextInput
-      defaultValue={firstValue}
+      key={start.look}
+      defaultValue={start.text}
       placeholderTextColor={palette.muted}
       style={[font, rest.multiline && { lineHeight }]}
       textAlignVertical={rest.multiline ? 'top' : 'center'}
       onChangeText={text => {
+        latest.current = text;
         onTouch();
         onChangeText?.(text);
       }}
@@ -49,6 +56,7 @@ export function Field({
   className = fills ? 'flex-1' : 'min-h-12',
   ...input
 }: FieldProps): ReactElement {
+  useAnnouncement(error);
   const isOver = counter !== undefined && counter.length > counter.limit;
   return (
     <View className={fills ? 'flex-1 gap-1.5' : 'gap-1.5'}>
@@ -68,7 +76,7 @@ export function Field({
         {...input}
       />
       {error ? (
-        <Txt role="alert" aria-live="polite" kind="small" tone="wrong">
+        <Txt role="alert" kind="small" tone="wrong">
           {error}
         </Txt>
       ) : null}

@@ -7,9 +7,10 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Txt } from './Txt';
+import { useAnnouncement } from './useAnnouncement';
 
 const SHOWN_MS = 2800;
 
@@ -22,9 +23,9 @@ export function NewsHost({ children }: PropsWithChildren): ReactElement {
   const [news, setNews] = useState<{ text: string }>();
   const { bottom } = useSafeAreaInsets();
   const tell = useCallback((text: string): void => setNews({ text }), []);
+  useAnnouncement(news?.text);
   useEffect(() => {
     if (!news) return undefined;
-    AccessibilityInfo.announceForAccessibility(news.text);
     const timer = setTimeout(() => setNews(undefined), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [news]);

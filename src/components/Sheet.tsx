@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { createContext, useContext, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ColorScope } from '../theme/Look';
@@ -8,9 +8,17 @@ import { Txt } from './Txt';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void; actions: ReactNode }>;
 
+/** Told 1 when a sheet opens and -1 when it closes. */
+export const SheetCountContext = createContext<(change: number) => void>(() => {});
+
 /** A bottom sheet, open for as long as it is rendered. Its content scrolls and its actions stay in view. */
 export function Sheet({ title, onClose, actions, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const count = useContext(SheetCountContext);
+  useEffect(() => {
+    count(1);
+    return () => count(-1);
+  }, [count]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <ColorScope>

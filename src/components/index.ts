@@ -28,3 +28,4 @@ export { TouchWatch } from './TouchWatch';
 export { TruthMark } from './TruthMark';
 export { Txt } from './Txt';
 export { useRestingPress } from './useRestingPress';
+export { useAnnouncement } from './useAnnouncement';

@@ -210,12 +210,14 @@ export const Memo = v.object({
 /** Unsaved text in the memo editor. `id` is absent for a new memo. */
 export const MemoDraft = v.object({ id: v.optional(Serial), ...memoSource, text: v.string() });
 
+const CountsBySubject = v.record(Subject, whole(0));
+
 export const StudyDay = v.object({
   date: Day,
   seconds: Seconds,
   questions: whole(0),
   /** By subject, the questions answered for the first time. */
-  fresh: v.record(Subject, whole(0)),
+  fresh: CountsBySubject,
 });
 
 export const Plan = v.object({ examDate: Day, weekdays: v.array(whole(0, 6)) });
@@ -223,6 +225,8 @@ export const Plan = v.object({ examDate: Day, weekdays: v.array(whole(0, 6)) });
 export const PlanDay = v.object({
   date: Day,
   entries: v.array(v.object({ subject: Subject, questionIds: ContentIds, unitIds: v.array(ContentId) })),
+  /** On the day that a plan is made: that day's `fresh` so far, which does not count toward it. */
+  freshBefore: v.optional(CountsBySubject),
   /** Fixed for past days at a replan, which hands their unanswered questions to later days. */
   done: v.optional(v.boolean()),
 });

@@ -1,12 +1,13 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useAsk } from '../components';
 import type { Question, Subject } from '../data/content';
-import { checkAllowance, startPractice, type PracticeRequest } from '../store/actions/practice';
+import { readClock } from '../store/actions/clock';
+import { startPractice, type PracticeRequest } from '../store/actions/practice';
 import { newSeed } from '../store/actions/sessions';
 import { useAppStore } from '../store/hooks';
 import { selectOffered } from '../store/selectors/access';
 import { selectUnanswered } from '../store/selectors/practice';
-import { selectPracticeStep } from '../store/selectors/sessions';
+import { selectPracticeLocked, selectPracticeStep } from '../store/selectors/sessions';
 import { writtenOf } from '../study/grading';
 import { idsOf } from '../study/lists';
 import { leastRecentFirst } from '../study/selection';
@@ -66,7 +67,9 @@ export function usePractice(): Practice {
       const { links } = getState().records;
       start({ questionIds: leastRecentFirst(questionIds, id => links.find(id)?.attemptIds.at(-1)) });
     },
-    // An explanation is never locked.
-    resume: () => enter(!selectPracticeStep(getState())?.attempt && dispatch(checkAllowance()) === 0),
+    resume: () => {
+      dispatch(readClock());
+      enter(selectPracticeLocked(getState()));
+    },
   };
 }

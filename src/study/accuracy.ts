@@ -36,9 +36,9 @@ export const accuracyOf = (tallies: Tallies): SubjectAccuracy[] =>
     return { subject, answered, correct, rate: answered ? correct / answered : 0 };
   });
 
-/** Weakest first, of the subjects that have enough answers to rank. */
+/** Weakest first, of the subjects that have enough answers to rank and a wrong one among them. */
 export const weakestSubjects = (tallies: Tallies): Subject[] =>
   accuracyOf(tallies)
-    .filter(row => row.answered >= ANSWERS_TO_RANK)
+    .filter(row => row.answered >= ANSWERS_TO_RANK && row.rate < 1)
     .sort((a, b) => a.rate - b.rate)
     .map(row => row.subject);

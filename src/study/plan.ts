@@ -48,9 +48,10 @@ export function planDays(
 
 /** What is left of a day's work. Other new questions of the same subject, answered on that day, count toward it. */
 export const workLeft = (day: PlanDay, studied: StudyDay | undefined, isOpen: (id: string) => boolean): string[] =>
-  day.entries.flatMap(({ subject, questionIds }) =>
-    questionIds.filter(isOpen).slice(0, Math.max(0, questionIds.length - (studied?.fresh[subject] ?? 0))),
-  );
+  day.entries.flatMap(({ subject, questionIds }) => {
+    const done = (studied?.fresh[subject] ?? 0) - (day.freshBefore?.[subject] ?? 0);
+    return questionIds.filter(isOpen).slice(0, Math.max(0, questionIds.length - done));
+  });
 
 export type PlanStatus = 'done' | 'missed' | 'today' | 'ahead';
 

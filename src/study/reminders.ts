@@ -59,7 +59,7 @@ export function planReminders({
       const firstOpenDay = todayCounts ? addDays(today, 1) : today;
       if (day < firstOpenDay) return undefined;
       const title =
-        streak > 0 && day === firstOpenDay ? `${streak}日間の連続学習が途切れそうです` : '今日はまだ学習していません';
+        streak > 1 && day === firstOpenDay ? `${streak}日間の連続学習が途切れそうです` : '今日はまだ学習していません';
       return { title, body: '1問解けば、今日も学習した日になります。' };
     }),
   };

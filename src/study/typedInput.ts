@@ -45,7 +45,7 @@ function readMinutes(text: string): number {
 export const typedTargetMinutes: v.GenericSchema<string, number> = v.pipe(
   v.string(),
   v.transform(text => readMinutes(tidy(text))),
-  v.number('分数を整数で入力してください（例：30）。'),
+  v.number('目標時間を、分単位の整数で入力してください（例：30）。'),
   v.check(
     minutes => minutes >= TARGET_MINUTES.least && minutes <= TARGET_MINUTES.most,
     `${TARGET_MINUTES.least}分から${TARGET_MINUTES.most}分の間で入力してください。`,

@@ -42,7 +42,7 @@ export function explainRefusal(error: unknown): string {
     return `ファイルを読み込めませんでした。バックアップファイルかどうかを確かめてください。${UNCHANGED}`;
   const { refusal, part, row } = error;
   if (refusal !== 'badValue') return CAUSES[refusal] + UNCHANGED;
-  return `ファイルの「${part && PART_NAMES[part]}」${row ? `の${grouped(row)}件目` : ''}に、ありえない値か欠けた値があります。${UNCHANGED}`;
+  return `ファイルの「${part && PART_NAMES[part]}」${row ? `の${grouped(row)}件目` : ''}に、正しくない値、または足りない項目があります。${UNCHANGED}`;
 }
 
 export const explainFailedRestore = (): string =>

@@ -40,7 +40,17 @@ export function CitationScreen({ navigation, route }: StackProps<'Citation'>): R
         data={offered}
         keyExtractor={id => id}
         ListHeaderComponent={header}
-        renderItem={({ item }) => <QuestionRow questionId={item} detail={answered.has(item) ? '解答済み' : '未解答'} />}
+        renderItem={({ item }) =>
+          answered.has(item) ? (
+            <QuestionRow questionId={item} detail="解答済み・解説を見る" />
+          ) : (
+            <QuestionRow
+              questionId={item}
+              detail="未解答・解いてみる"
+              onPress={() => practice.start({ questionIds: [item] })}
+            />
+          )
+        }
       />
       {offered.length > 0 && (
         <Footer>

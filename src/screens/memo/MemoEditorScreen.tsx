@@ -67,7 +67,7 @@ export function MemoEditorScreen({ navigation, route: { params: target } }: Stac
       <TopBar title={memo ? 'メモを編集' : 'メモを書く'}>{text ? <CopyButton text={text} /> : null}</TopBar>
 
       <View className="flex-1 gap-3 px-gutter pb-3">
-        <Row glyph="textbook" title={source.name} onPress={source.open} />
+        <Row glyph="textbook" title={source.name} />
         <FormField
           control={control}
           name="text"

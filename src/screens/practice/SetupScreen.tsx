@@ -35,7 +35,7 @@ export function SetupScreen(): ReactElement {
       </Body>
       <Footer>
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Txt kind="small" bold aria-live="polite">
+          <Txt kind="small" bold>
             {matches.length ? `該当 ${grouped(matches.length)}問` : '該当する問題がありません。条件を広げてください。'}
           </Txt>
           {allowance < Infinity && matches.length > 0 && (

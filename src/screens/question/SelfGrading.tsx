@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Body, CheckRow, GlyphButton, Group, Note, Txt } from '../../components';
+import { Body, CheckRow, GlyphButton, Group, Note, Txt, useAnnouncement } from '../../components';
 import { WRITTEN_LIMIT, type WrittenQuestion } from '../../data/content';
 import type { Given, SelfGrade } from '../../data/records';
 import { excessLength, SCORE_STEP, tickElement, WRITTEN_PASS, writtenOf } from '../../study/grading';
@@ -15,6 +15,7 @@ interface Props {
 }
 
 export const SelfGrading = memo(({ question, given, grade, onEdit }: Props): ReactElement => {
+  useAnnouncement(`自己採点 ${grade.score}点`);
   const adjust = (step: number): void =>
     onEdit({ grade: { ...grade, score: Math.min(question.points, Math.max(0, grade.score + step)) } });
   return (
@@ -48,11 +49,7 @@ export const SelfGrading = memo(({ question, given, grade, onEdit }: Props): Rea
           <Txt kind="tiny" tone="muted">{`${WRITTEN_PASS}点以上で正解`}</Txt>
         </View>
         <GlyphButton glyph="minus" label={`${SCORE_STEP}点下げる`} onPress={() => adjust(-SCORE_STEP)} />
-        <Txt
-          kind="heading"
-          aria-live="polite"
-          className="min-w-24 text-center"
-        >{`${grade.score} / ${question.points}点`}</Txt>
+        <Txt kind="heading" className="min-w-24 text-center">{`${grade.score} / ${question.points}点`}</Txt>
         <GlyphButton glyph="plus" label={`${SCORE_STEP}点上げる`} onPress={() => adjust(SCORE_STEP)} />
       </View>
     </>

@@ -32,6 +32,9 @@ export function UnitScreen({ navigation, route }: StackProps<'Unit'>): ReactElem
       </TopBar>
       <ListBody
         data={blocks}
+        keyExtractor={(_, index) => String(index)}
+        // Blocks above a match are measured only when they are scrolled to, and must not push the text about.
+        maintainVisibleContentPosition={{ disabled: false }}
         getItemType={block => block.kind}
         initialScrollIndex={match > 0 ? match : undefined}
         renderItem={({ item }) => <BlockView block={item} words={words} />}

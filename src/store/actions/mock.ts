@@ -13,7 +13,6 @@ import { hold } from './save';
 import { fileSession, openSession } from './sessions';
 import { saveWithTime } from './studyTime';
 
-/** Only starting needs premium: a mock under way can be finished after premium lapses. */
 export const startMock =
   (set: MockSet): Thunk<'started' | 'locked' | 'failed'> =>
   (dispatch, getState) => {
@@ -25,10 +24,21 @@ export const startMock =
         const session = openSession(tx, set.questionIds, now);
         tx.set('mock', { ...session, mockSetId: set.id, index: 0, drafts: {}, questionSeconds: {}, flagged: [] });
         tx.set('mockRemainingSec', MOCK_SECONDS);
+        tx.set('mockAdmitted', now);
       }),
     );
     return saved ? 'started' : 'failed';
   };
+
+/** A mock under way can be finished after premium lapses. One that came in a backup waits for premium on this phone. */
+export const admitToMock = (): Thunk<boolean> => (dispatch, getState) => {
+  dispatch(readClock());
+  const { mock, mockAdmitted } = getState().records;
+  if (mock?.startedAt === mockAdmitted) return true;
+  if (!mock || !selectPremium(getState())) return false;
+  dispatch(hold('mockAdmitted', mock.startedAt));
+  return true;
+};
 
 const holdMock =
   (edit: (mock: OpenMock) => Partial<OpenMock>): Thunk =>

@@ -14,8 +14,8 @@ import { hold } from './save';
 import { fileSession, newSeed, openSession } from './sessions';
 import { saveWithTime } from './studyTime';
 
-/** The quota gate: how many questions may be answered at this moment. Starting, resuming and answering all ask it. */
-export const checkAllowance = (): Thunk<number> => (dispatch, getState) => {
+/** The quota gate: how many questions may be answered at this moment. */
+const checkAllowance = (): Thunk<number> => (dispatch, getState) => {
   dispatch(readClock());
   return selectAllowance(getState());
 };

@@ -84,6 +84,8 @@ const OWN_TABLES = {
 const DEVICE_SINGLES = {
   entitlement: single(records.Entitlement, { premium: false, checkedAt: 0 }),
   quota: single(records.Quota, []),
+  /** `startedAt` of the last mock that this phone opened with premium. */
+  mockAdmitted: single(v.nullable(v.number()), null),
   snapshotMark: single(v.nullable(records.SnapshotMark), null),
 };
 

@@ -2,6 +2,8 @@
 import { bank } from '../../data/bank';
 import type { Question, QuickItem } from '../../data/content';
 import type { Attempt, OpenPractice, OpenQuick } from '../../data/records';
+import type { RootState } from '../state';
+import { selectAllowance } from './access';
 import { derived, record } from './base';
 
 export interface PracticeStep {
@@ -19,6 +21,10 @@ export const selectPracticeStep = derived(
     return { open, question, attempt: open.verdictId === undefined ? undefined : attempts.find(open.verdictId) };
   },
 );
+
+/** An explanation is never locked. */
+export const selectPracticeLocked = (state: RootState): boolean =>
+  !selectPracticeStep(state)?.attempt && selectAllowance(state) === 0;
 
 export interface QuickStep {
   open: OpenQuick;

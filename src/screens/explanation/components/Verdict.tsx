@@ -1,23 +1,25 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { Glyph, Txt } from '../../../components';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Txt, useAnnouncement } from '../../../components';
 import type { Question } from '../../../data/content';
 import type { Attempt } from '../../../data/records';
 import { optionOrder } from '../../../study/shuffle';
+import { markOf } from '../../../wording/labels';
 
 export function Verdict({ correct, detail }: { correct: boolean; detail: string }): ReactElement {
   const word = correct ? '正解' : '不正解';
   const tone = correct ? 'right' : 'wrong';
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${word}。${detail}`), [word, detail]);
+  const spoken = `${word}。${detail}`;
+  useAnnouncement(spoken);
   return (
     <View
       accessible
+      aria-label={spoken}
       testID="verdict"
       className={`flex-row items-center gap-2 px-gutter py-2.5 ${correct ? 'bg-right-wash' : 'bg-wrong-wash'}`}
     >
-      <Glyph name={correct ? 'ring' : 'close'} tone={tone} size={26} heavy />
       <Txt kind="title" tone={tone}>
-        {word}
+        {`${markOf(correct)} ${word}`}
       </Txt>
       <Txt bold className="flex-1 text-right">
         {detail}

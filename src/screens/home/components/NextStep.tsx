@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Glyph, Tappable, Txt, useRestingPress } from '../../../components';
@@ -10,6 +9,7 @@ import { selectUnanswered } from '../../../store/selectors/practice';
 import { selectDueIds, selectFinalCheckIds } from '../../../store/selectors/review';
 import { selectPracticeStep } from '../../../store/selectors/sessions';
 import { countdown } from '../../../wording/formats';
+import { useResumeMock } from '../../mock/useResumeMock';
 import { useOpenQuick } from '../../quick/useOpenQuick';
 
 interface Step {
@@ -20,7 +20,7 @@ interface Step {
 
 /** Unfinished work first, then what is due, then what is planned, then something new. */
 function useNextStep(): Step {
-  const navigation = useNavigation();
+  const resumeMock = useResumeMock();
   const { start, resume, drawFresh } = usePractice();
   const openQuick = useOpenQuick();
   const step = useAppSelector(selectPracticeStep);
@@ -45,7 +45,7 @@ function useNextStep(): Step {
     return {
       title: '模擬試験を再開する',
       detail: `残り時間 ${countdown(mockSeconds)}`,
-      take: () => navigation.navigate('Mock'),
+      take: resumeMock,
     };
   if (allowance === 0)
     return { title: '一問一答を解く', detail: '今日の無料分は終了。こちらは無制限です', take: openQuick };

@@ -8,12 +8,14 @@ import { useAppDispatch, useAppSelector, useRecord } from '../../../store/hooks'
 import { selectPremium } from '../../../store/selectors/access';
 import { countdown } from '../../../wording/formats';
 import { mockTitle } from '../mockTitle';
+import { useResumeMock } from '../useResumeMock';
 
 /** The mock under way or, when there is none, the sets that can be started. */
 export function MockSets(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const ask = useAsk();
+  const resume = useResumeMock();
   const premium = useAppSelector(selectPremium);
   const open = useRecord('mock');
   const secondsLeft = useRecord('mockRemainingSec');
@@ -40,7 +42,7 @@ export function MockSets(): ReactElement {
   if (open) {
     return (
       <Note text={`${mockTitle(open.mockSetId)}を中断しています（残り ${countdown(secondsLeft)}）。`}>
-        <ActionButton label="再開する" onPress={() => navigation.navigate('Mock')} />
+        <ActionButton label="再開する" onPress={resume} />
         <ActionButton look="quiet" label="この模試を破棄" onPress={confirmDiscard} />
       </Note>
     );

@@ -21,7 +21,7 @@ function NumberGrid({ mock, questionIds, current, onGo }: Props): ReactElement {
         const done = isAnswered(mock.drafts[id]?.given);
         const flagged = mock.flagged.includes(id);
         return (
-          <View key={id} className="w-1/6 p-0.5">
+          <View key={id} className="w-[16.6%] p-0.5">
             <Tappable
               aria-label={`問${index + 1} ${done ? '解答済み' : '未解答'}${flagged ? ' 見直し' : ''}${index === current ? ' 表示中' : ''}`}
               className={`items-center justify-center rounded-button border-2 ${done ? 'bg-accent' : 'bg-wash'} ${index === current ? 'border-edge' : 'border-paper'}`}

@@ -1,5 +1,5 @@
-import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
-import { Note } from '../../../components';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { Body, EmptyState, Note } from '../../../components';
 import type { Draft } from '../../../data/records';
 import { editDraft } from '../../../store/actions/practice';
 import { useAppDispatch } from '../../../store/hooks';
@@ -8,10 +8,10 @@ import { ExplanationView } from '../../explanation/components/ExplanationView';
 import { QuestionView } from '../../question/QuestionView';
 import { SelfGrading } from '../../question/SelfGrading';
 
-/** The question, its self-grading or its explanation. The explanation is drawn after the verdict, never before it. */
-export function SessionBody({ open, question, attempt }: PracticeStep): ReactElement {
+/** The question, its self-grading or its explanation. */
+export const SessionBody = memo(({ step, isLocked }: { step: PracticeStep; isLocked: boolean }): ReactElement => {
+  const { open, question, attempt } = step;
   const dispatch = useAppDispatch();
-  const explained = useDeferredValue(attempt);
   const onEdit = useCallback((edit: Draft): void => dispatch(editDraft(edit)), [dispatch]);
   const shortened = open.cutShort && open.index === 0 ? open.questionIds.length : 0;
   const notice = useMemo(
@@ -20,9 +20,20 @@ export function SessionBody({ open, question, attempt }: PracticeStep): ReactEle
   );
 
   const { draft, seed } = open;
-  if (explained) return <ExplanationView question={question} attempt={explained} isFresh />;
+  if (attempt) return <ExplanationView question={question} attempt={attempt} isFresh />;
+  if (isLocked) {
+    return (
+      <Body>
+        <EmptyState
+          glyph="check"
+          title="今日の無料分を解き終えました"
+          text="この演習の続きは、明日ホームから再開できます。"
+        />
+      </Body>
+    );
+  }
   if (question.format === 'written' && draft.grade) {
     return <SelfGrading question={question} given={draft.given} grade={draft.grade} onEdit={onEdit} />;
   }
   return <QuestionView question={question} draft={draft} seed={seed} onEdit={onEdit} notice={notice} />;
-}
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionButton, Badge, Body, Footer, Group, Page, TopBar, Txt } from '../../../components';
+import { ActionButton, Badge, Body, Footer, Group, TopBar, Txt } from '../../../components';
 import { bank } from '../../../data/bank';
 import type { OpenQuick } from '../../../data/records';
 import { startQuick } from '../../../store/actions/quick';
@@ -17,7 +17,7 @@ export function QuickResult({ round }: { round: OpenQuick }): ReactElement {
   const items = bank.quickItems.pick(round.questionIds);
   const missed = items.filter(item => round.answers[item.id] !== item.isTrue);
   return (
-    <Page>
+    <>
       <TopBar title="一問一答の結果" />
       <Body>
         <Txt
@@ -57,6 +57,6 @@ export function QuickResult({ round }: { round: OpenQuick }): ReactElement {
           <ActionButton grow label={`次の${QUICK_ROUND}問`} onPress={() => dispatch(startQuick())} />
         </View>
       </Footer>
-    </Page>
+    </>
   );
 }
