@@ -39,12 +39,10 @@ laws:
 outside:
   - name: 最判昭和48年10月18日
     reason: The court records lack this judgment on full compensation (民集27巻9号1210頁), so it was checked against the judgment's text.
-  - name: 土壌汚染対策法
-    reason: The usual name of a leading case holds this law's article number, which the court's record confirms.
   - name: 家事事件手続法
     reason: The rule that conciliation must precede a divorce suit stands in this law, and the exam has asked it with the Civil Code's divorce rules.
   - name: 最大判令和6年7月3日
-    reason: This judgment on the former Eugenic Protection Act (民集78巻3号) is later than the court records, so it was checked against passages of the judgment's text.
+    reason: This judgment on the former Eugenic Protection Act is later than the court records. The textbook mentions it, and no question rests on it.
   - name: 行政不服審査法施行令
     reason: The number of copies of a review request and the written proof of a representative's authority stand in this order.
   - name: 国税通則法
@@ -52,4 +50,4 @@ outside:
   - name: 生活保護法
     reason: This law says which rules of the Administrative Procedure Act apply when public assistance is ended.
   - name: 最判令和7年6月27日
-    reason: This judgment on the cut in public assistance standards is later than the court records, so it was checked against its published headnotes and quoted passages.
+    reason: This judgment on the cut in public assistance standards is later than the court records. The textbook mentions it, and no question rests on it.
