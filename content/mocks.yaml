@@ -8,14 +8,14 @@
     - constitution-mental-freedom-015
     - constitution-other-rights-015
     - constitution-government-016
-    - constitution-government-032
+    - constitution-government-018
     - admin-principles-005
     - admin-acts-002
     - admin-instruments-020
-    - admin-procedure-009
-    - admin-procedure-035
-    - admin-procedure-047
-    - admin-appeals-004
+    - admin-procedure-011
+    - admin-procedure-022
+    - admin-procedure-059
+    - admin-appeals-010
     - admin-appeals-031
     - admin-appeals-038
     - admin-revocation-suit-004
@@ -73,22 +73,22 @@
     - constitution-government-002
     - constitution-government-034
     - admin-principles-025
-    - admin-acts-027
+    - admin-acts-028
     - admin-instruments-021
-    - admin-procedure-010
+    - admin-procedure-019
     - admin-procedure-023
     - admin-procedure-050
     - admin-appeals-059
     - admin-appeals-060
-    - admin-appeals-046
+    - admin-appeals-056
     - admin-revocation-suit-005
     - admin-revocation-suit-038
     - admin-other-suits-012
     - admin-state-liability-011
-    - admin-state-liability-033
+    - admin-state-liability-031
     - admin-local-government-013
     - admin-local-government-030
-    - admin-local-government-037
+    - admin-local-government-020
     - admin-instruments-011
     - admin-principles-027
     - civil-persons-024
@@ -99,9 +99,9 @@
     - civil-parties-discharge-004
     - civil-contracts-033
     - civil-torts-017
-    - civil-family-007
+    - civil-family-002
     - commercial-code-016
-    - commercial-shares-007
+    - commercial-shares-016
     - commercial-shares-021
     - commercial-organs-008
     - commercial-organs-033
@@ -116,7 +116,7 @@
     - general-society-029
     - general-society-045
     - general-society-055
-    - general-statutes-025
+    - general-statutes-016
     - general-statutes-047
     - general-information-044
     - general-information-028
@@ -130,13 +130,13 @@
   questionIds:
     - basic-law-014
     - basic-law-002
-    - constitution-general-009
+    - constitution-general-020
     - constitution-mental-freedom-018
     - constitution-other-rights-011
     - constitution-government-005
     - constitution-government-036
     - admin-principles-003
-    - admin-acts-009
+    - admin-acts-020
     - admin-instruments-028
     - admin-procedure-008
     - admin-procedure-028
@@ -144,18 +144,18 @@
     - admin-appeals-006
     - admin-appeals-016
     - admin-appeals-051
-    - admin-revocation-suit-016
+    - admin-revocation-suit-020
     - admin-revocation-suit-031
-    - admin-other-suits-016
+    - admin-other-suits-010
     - admin-state-liability-013
     - admin-state-liability-025
     - admin-local-government-004
     - admin-local-government-029
     - admin-local-government-050
-    - admin-disclosure-012
-    - admin-acts-018
-    - civil-persons-014
-    - civil-agency-prescription-004
+    - admin-disclosure-010
+    - admin-instruments-003
+    - civil-persons-016
+    - civil-agency-prescription-013
     - civil-property-021
     - civil-security-005
     - civil-obligations-009
@@ -164,14 +164,14 @@
     - civil-torts-019
     - civil-succession-018
     - commercial-code-013
-    - commercial-shares-008
+    - commercial-shares-013
     - commercial-shares-023
     - commercial-organs-011
     - commercial-organs-026
     - constitution-other-rights-027
-    - admin-instruments-037
+    - admin-acts-030
     - admin-local-government-056
-    - admin-procedure-071
+    - admin-procedure-070
     - civil-security-033
     - civil-torts-025
     - general-society-009
@@ -181,7 +181,7 @@
     - general-society-049
     - general-statutes-006
     - general-statutes-036
-    - general-information-050
+    - general-information-034
     - general-information-032
     - general-information-018
     - general-information-025
