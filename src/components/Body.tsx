@@ -10,6 +10,8 @@ const SCROLLING = {
 } as const;
 
 const STAY_AT_OFFSET = { disabled: true };
+/** By default the first screenful is drawn two rows at a time, with a layout pass after each. */
+const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
 
 type Props = PropsWithChildren<{ ref?: Ref<ScrollView> }>;
 
@@ -33,6 +35,7 @@ export function ListBody<Item>(props: FlashListProps<Item>): ReactElement {
     <FlashList
       tabIndex={0}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
+      overrideProps={SCREENFUL_AT_ONCE}
       onScroll={useContext(TouchContext)}
       {...SCROLLING}
       {...props}

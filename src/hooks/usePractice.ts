@@ -53,7 +53,7 @@ export function usePractice(): Practice {
   };
 
   const drawFrom = (questions: readonly Question[]): void =>
-    start({ questionIds: shuffled(idsOf(questions), newSeed()) });
+    start({ questionIds: idsOf(shuffled(questions, newSeed(), getState().records.settings.count)) });
 
   return {
     start,

@@ -14,12 +14,6 @@ import { hold } from './save';
 import { fileSession, newSeed, openSession } from './sessions';
 import { saveWithTime } from './studyTime';
 
-/** The quota gate: how many questions may be answered at this moment. */
-const checkAllowance = (): Thunk<number> => (dispatch, getState) => {
-  dispatch(readClock());
-  return selectAllowance(getState());
-};
-
 function closePractice(tx: Transaction, now: number): void {
   const open = tx.get('practice');
   if (open?.attemptIds.length) fileSession(tx, open, { kind: open.kind, attemptIds: open.attemptIds, endedAt: now });
@@ -33,11 +27,12 @@ export interface PracticeRequest {
   kind?: OpenPractice['kind'];
 }
 
-/** Ends any open session and starts another. */
+/** Ends any open session and starts another, as far as the quota allows. */
 export const startPractice =
   (request: PracticeRequest): Thunk<'started' | 'locked' | 'failed'> =>
   (dispatch, getState) => {
-    const allowance = dispatch(checkAllowance());
+    dispatch(readClock());
+    const allowance = selectAllowance(getState());
     if (allowance === 0) return 'locked';
     const { settings } = getState().records;
     const { count = settings.count, kind = 'practice' } = request;
@@ -72,7 +67,7 @@ export const editDraft =
 export const submitAnswer = (): Thunk<boolean> => (dispatch, getState) => {
   const step = selectPracticeStep(getState());
   if (!step || step.attempt || !isComplete(step.question, step.open.draft)) return false;
-  if (dispatch(checkAllowance()) === 0) return false;
+  if (selectAllowance(getState()) === 0) return false;
   return dispatch(
     saveWithTime((tx, moment) => {
       const open = tx.get('practice') ?? step.open;
