@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Ban from 'lucide-react-native/icons/ban';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -14,9 +13,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Gem from 'lucide-react-native/icons/gem';
 import House from 'lucide-react-native/icons/house';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Minus from 'lucide-react-native/icons/minus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pause from 'lucide-react-native/icons/pause';
@@ -57,14 +54,11 @@ const GLYPHS = {
   strike: Ban,
   minus: Minus,
   plus: Plus,
-  grid: LayoutGrid,
   pause: Pause,
   quick: Zap,
   plan: CalendarDays,
   mock: Timer,
   chart: ChartNoAxesColumn,
-  premium: Gem,
-  backup: Archive,
   share: Share,
   save: Download,
   open: FolderOpen,

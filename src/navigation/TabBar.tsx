@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Glyph, Tappable, Txt, type GlyphName } from '../components';
 import { typeScale } from '../theme/tokens';
@@ -22,11 +22,17 @@ const PRELOAD_GAP_MS = 400;
 type TabProps = (typeof TABS)[number] & { isActive: boolean; navigation: BottomTabBarProps['navigation'] };
 
 const Tab = memo(({ name, title, glyph, isActive, navigation }: TabProps): ReactElement => {
+  const isBuilt = useRef(false);
   useEffect(() => {
+    isBuilt.current ||= isActive;
+    if (isBuilt.current) return undefined;
     const place = TABS.findIndex(tab => tab.name === name);
-    const timer = setTimeout(() => navigation.preload(name), place * PRELOAD_GAP_MS);
+    const timer = setTimeout(() => {
+      isBuilt.current = true;
+      navigation.preload(name);
+    }, place * PRELOAD_GAP_MS);
     return () => clearTimeout(timer);
-  }, [name, navigation]);
+  }, [isActive, name, navigation]);
   const tone = isActive ? 'accent' : 'muted';
   return (
     <Tappable

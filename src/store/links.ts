@@ -1,7 +1,7 @@
 /** The `links` record of a question or unit, as answers and restores both build it. */
 import type { Links } from '../data/records';
 
-export const ATTEMPTS_LINKED = 10;
+const ATTEMPTS_LINKED = 10;
 
 export const noLinks = (sourceId: string): Links => ({ sourceId, attemptIds: [], memoIds: [] });
 

@@ -4,7 +4,7 @@ import type { Day, Quota } from '../data/records';
 export const FREE_QUESTIONS = 20;
 const DATES_KEPT = 14;
 
-export const usedOn = (quota: Quota, day: Day): number => quota.find(entry => entry.date === day)?.used ?? 0;
+const usedOn = (quota: Quota, day: Day): number => quota.find(entry => entry.date === day)?.used ?? 0;
 
 export const charge = (quota: Quota, day: Day): Quota =>
   [...quota.filter(entry => entry.date !== day), { date: day, used: usedOn(quota, day) + 1 }].slice(-DATES_KEPT);

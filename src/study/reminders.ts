@@ -6,7 +6,7 @@ import type { Day, ReviewCard, Settings } from '../data/records';
 import { addDays, dayOf, daysBetween, daysFrom, instantOn } from './days';
 
 export const REMINDER_KINDS = ['daily', 'review', 'streak'] as const;
-export const STREAK_WARNING_TIME = '20:00';
+const STREAK_WARNING_TIME = '20:00';
 const DAYS_AHEAD = 14;
 
 export type ReminderKind = (typeof REMINDER_KINDS)[number];

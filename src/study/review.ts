@@ -5,7 +5,7 @@ import { addDays, daysFrom } from './days';
 import { compareText, idsOf, questionIdsOf } from './lists';
 import { shuffled } from './shuffle';
 
-export const FINAL_CHECK_DAYS = 21;
+const FINAL_CHECK_DAYS = 21;
 export const QUICK_ROUND = 10;
 
 /** Most overdue first. */

@@ -14,7 +14,7 @@ export interface Measure {
 }
 
 /** 0 where the key is the longest option, 4 where it is the shortest. */
-export function keyLengthRank(question: Extract<SourceQuestion, { shape: 'pick' }>): number {
+function keyLengthRank(question: Extract<SourceQuestion, { shape: 'pick' }>): number {
   const keyLength = question.options[question.answer].text.length;
   return question.options.filter(option => option.text.length > keyLength).length;
 }

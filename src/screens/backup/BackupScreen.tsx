@@ -51,9 +51,7 @@ export function BackupScreen(): ReactElement {
           </View>
         </Group>
       </Body>
-      <View className="px-gutter">
-        <JobStatus job={job} />
-      </View>
+      <JobStatus job={job} />
     </Page>
   );
 }

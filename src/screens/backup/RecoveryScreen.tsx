@@ -49,9 +49,7 @@ export function RecoveryScreen(): ReactElement {
           </View>
         </Group>
       </Body>
-      <View className="px-gutter">
-        <JobStatus job={job} />
-      </View>
+      <JobStatus job={job} />
     </Page>
   );
 }

@@ -35,9 +35,7 @@ export function OnboardingScreen(): ReactElement {
   );
   return (
     <Page>
-      <View className="px-gutter">
-        <JobStatus job={job} />
-      </View>
+      <JobStatus job={job} />
       <GoalForm above={welcome} below={notes} action="学習を始める" />
     </Page>
   );
