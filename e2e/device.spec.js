@@ -43,14 +43,14 @@ test('with the quota spent, every way into practice meets the Paywall, and expla
   await learner.tab('復習');
   await meetsPaywall('復習を始める');
   await learner.tap('間違いノート', 'radio');
-  await meetsPaywall(/から解き直す$/);
+  await meetsPaywall(/問のうち10問を解く$/);
   await learner.tap(/間違い\d+回/);
   await learner.sees('考え方');
   await meetsPaywall('この問題を解く');
   await learner.tap('戻る');
   await learner.tab('テキスト');
   await learner.tap(/^基礎法学/);
-  await meetsPaywall(/^関連問題を解く/);
+  await meetsPaywall(/^関連問題/);
 });
 
 test('a cancelled or pending purchase grants nothing, and restoring purchases opens the mocks', async ({ learner }) => {

@@ -32,6 +32,7 @@ test('a double tap on any button that commits something acts once', async ({ lea
   await learner.fillIn(await learner.question(), false);
   await twice('解答する');
   expect(await count('attempts')).toBe(0);
+  await learner.tap('2点上げる');
   await twice('採点を確定する');
   await learner.sees('1 / 10問');
   await learner.tap('メモを書く');

@@ -67,7 +67,7 @@ test('check 4: a wrong answer is in the mistakes notebook until two correct ones
   await learner.tap('間違いノート', 'radio');
   for (const left of [2, 1]) {
     await learner.sees(`間違い1回・あと${left}回正解で克服`);
-    await learner.tap('この1問から解き直す');
+    await learner.tap('この1問を解く');
     await learner.answer(true);
     await learner.tap('結果を見る');
     await learner.tap('完了');
@@ -248,7 +248,7 @@ test('a summary reopens each question and retries the missed ones, and a citatio
   await learner.onboard();
   await learner.tab('テキスト');
   await learner.tap(/^統治/);
-  await learner.tap(/^関連問題を解く/);
+  await learner.tap(/^関連問題/);
   const missed = await learner.answer(false);
   await learner.tap('演習をやめる');
   await learner.tap('ここで終了する');
@@ -260,7 +260,7 @@ test('a summary reopens each question and retries the missed ones, and a citatio
   const [article] = (await link.textContent()).match(/憲法\d+条/);
   await link.click();
   await expect(learner.control('heading', article)).toBeVisible();
-  await learner.tap('これらの問題を解く');
+  await learner.tap(/\d問を解く$/);
   expect(JSON.stringify(await learner.question())).toContain(article);
 });
 

@@ -17,7 +17,7 @@ test('check 6: a keyword of one unit lists that unit with a highlighted snippet,
   await learner.tap(/か所$/);
   await expect(learner.control('heading', unit.title)).toBeVisible();
   await expect(learner.part('highlight').first()).toBeInViewport();
-  await learner.tap(/^関連問題を解く/);
+  await learner.tap(/^関連問題/);
   expect((await learner.question()).unitIds).toContain(unit.id);
 });
 
@@ -76,4 +76,16 @@ test('an unsaved memo survives a kill, is not left without a question, and is re
   await learner.tap('削除する');
   await learner.sees('メモはまだありません');
   expect(await learner.record('memoDrafts')).toEqual([]);
+});
+
+test('the outline jumps to a heading, and the reader keeps its place behind another screen', async ({ learner }) => {
+  const { title, body } = units.find(({ id }) => id === 'constitution-government');
+  const heading = body.match(/(?<=^## ).+/gm).at(-2);
+  await learner.tab('テキスト');
+  await learner.tap(new RegExp(`^${title}`));
+  await learner.tap('目次');
+  await learner.tap(heading);
+  await expect(learner.control('heading', heading)).toBeInViewport();
+  await learner.writeMemo('ここまで読んだ');
+  await expect(learner.control('heading', heading)).toBeInViewport();
 });

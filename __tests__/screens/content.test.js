@@ -54,7 +54,7 @@ test('random text is drawn whole, whatever is being searched for', () => {
   fc.assert(
     fc.property(awkwardText(80), awkwardText(2), (body, query) => {
       const blocks = parseMarkdown(body);
-      const outsideTables = textsOf(blocks.filter(block => block.kind !== 'table'));
+      const outsideTables = textsOf(blocks.filter(block => block.kind !== 'row'));
       expect(missingFrom(drawn(blocks, wordsOf(query)), outsideTables)).toEqual([]);
     }),
     { numRuns: 300 },

@@ -2,13 +2,17 @@ import fc from 'fast-check';
 import { bank } from '../../src/data/bank';
 import { parseEmphasis, parseMarkdown } from '../../src/data/markdown';
 import { findRanges, fold, snippetOf, wordsOf } from '../../src/study/search';
-import { firstMatchIn, indexUnits, matchedText, searchUnits } from '../../src/study/unitSearch';
+import { firstMatchIn, indexUnits, matchedText, respelt, searchUnits } from '../../src/study/unitSearch';
 import { awkwardText } from '../support/awkwardText';
 
 const marked = (text, query) => findRanges(text, wordsOf(query)).map(({ start, end }) => text.slice(start, end));
 const search = (units, query) => searchUnits(indexUnits(units), wordsOf(query));
 
 test('markdown is read into headings, items, quotes, tables and paragraphs', () => {
+  const table = [
+    ['', 'b'],
+    ['c', 'd'],
+  ];
   expect(
     parseMarkdown('## 題\r\n- 甲\r\n2. 乙\r\n> 一\r\n> 二\r\n\r\n| | b |\r\n|---|:-:|\r\n| c | d |\r\n本文'),
   ).toEqual([
@@ -16,13 +20,8 @@ test('markdown is read into headings, items, quotes, tables and paragraphs', () 
     { kind: 'item', marker: '・', text: '甲' },
     { kind: 'item', marker: '2.', text: '乙' },
     { kind: 'quote', text: '一\n二' },
-    {
-      kind: 'table',
-      rows: [
-        ['', 'b'],
-        ['c', 'd'],
-      ],
-    },
+    { kind: 'row', cells: table[0], table },
+    { kind: 'row', cells: table[1], table },
     { kind: 'paragraph', text: '本文' },
   ]);
   expect(parseEmphasis('あ**い**う**えお**')).toEqual({
@@ -95,4 +94,12 @@ test('in random text, every highlight holds a word of the query', () => {
     }),
     { numRuns: 2000 },
   );
+});
+
+test('short names of laws and 第 are respelt as the textbook writes them', () => {
+  expect(['民法第９４条第2項', '行手法 第三者', '国賠法1条'].map(respelt)).toEqual([
+    '民法９４条2項',
+    '行政手続法 第三者',
+    '国家賠償法1条',
+  ]);
 });

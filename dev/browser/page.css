@@ -19,6 +19,12 @@ textarea,
 [aria-label='シートを閉じる'] {
   outline: none;
 }
+/* As on a phone, a covered screen keeps its layout, and so its lists keep their place. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
 .waiting {
   margin: auto;
   color: #5a6170;

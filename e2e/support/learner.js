@@ -174,6 +174,7 @@ class Learner {
     if (question.format === 'written') {
       for (const { element } of isCorrect ? question.rubric : []) await this.text(element).click();
       await this.tap('採点を確定する');
+      if (!isCorrect) await this.tap('0点で確定する');
     }
     await expect(this.part('verdict')).toHaveText(isCorrect ? /^○ 正解/ : /^× 不正解/);
     return question;

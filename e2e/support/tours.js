@@ -80,7 +80,7 @@ const TOURS = {
           await learner.tap('採点を確定する');
         }
         await stop(`${shape}-explanation`);
-        if (shape === 'pick') {
+        if (shape === 'written') {
           await learner.text('最近の解答').scrollIntoViewIfNeeded();
           await stop('explanation-end');
           await learner.page.getByRole('link').first().click();
@@ -128,7 +128,14 @@ const TOURS = {
       await stop('textbook');
       await learner.type('テキストを検索', '聴聞');
       await stop('search');
-      await visit(learner, stop, 'unit', /^行政手続法/);
+      await learner.tap(/^行政手続法/);
+      await stop('unit');
+      await learner.tap('目次');
+      await stop('outline');
+      await learner.tap('閉じる');
+      await learner.tap('戻る');
+      await learner.type('テキストを検索', '参議院の期限');
+      await visit(learner, stop, 'table', /^統治/);
       await learner.tab('マイページ');
       await stop('me');
       await visit(learner, stop, 'analysis', '学習分析');
@@ -166,6 +173,8 @@ const TOURS = {
       await learner.tap('記述式を自己採点する');
       await stop('mock-grading');
       await learner.tap('採点を確定する');
+      await stop('zero-points');
+      await learner.tap('0点で確定する');
       await stop('mock-result');
       await learner.tap('戻る');
       await stop('mock-list');

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useContext, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { spaces } from '../theme/tokens';
@@ -30,7 +30,7 @@ export function Body(props: Props): ReactElement {
 }
 
 /** A body that is a long list. Rows are reused, so they must keep no state of their own. */
-export function ListBody<Item>(props: FlashListProps<Item>): ReactElement {
+export function ListBody<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
   return (
     <FlashList
       tabIndex={0}

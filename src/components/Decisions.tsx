@@ -1,15 +1,9 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useReducer,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { createContext, useContext, useReducer, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ActionButton, type ButtonLook } from './ActionButton';
 import { Sheet, SheetCountContext } from './Sheet';
 import { Txt } from './Txt';
+import { REST_MS } from './useRestingPress';
 
 interface Decision {
   title: string;
@@ -28,7 +22,13 @@ export function DecisionHost({ children }: PropsWithChildren): ReactElement {
   const [decision, setDecision] = useState<Decision>();
   // iOS never presents a second modal beside a first, so a decision waits for a screen's own sheet to close.
   const [openSheets, countSheet] = useReducer((open: number, change: number) => open + change, 0);
-  const close = useCallback((): void => setDecision(undefined), []);
+  // The second half of a double tap must not fall through to whatever the sheet was covering.
+  const [isShielding, setShielding] = useState(false);
+  const close = (): void => {
+    setDecision(undefined);
+    setShielding(true);
+    setTimeout(() => setShielding(false), REST_MS);
+  };
   const { choices = [], dismiss = 'キャンセル' } = decision ?? {};
   const actions = (
     <>
@@ -50,6 +50,7 @@ export function DecisionHost({ children }: PropsWithChildren): ReactElement {
           <Txt>{decision.text}</Txt>
         </Sheet>
       )}
+      {isShielding && <View collapsable={false} className="absolute inset-0" />}
     </AskContext>
   );
 }

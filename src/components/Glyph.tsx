@@ -14,6 +14,7 @@ import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import House from 'lucide-react-native/icons/house';
+import List from 'lucide-react-native/icons/list';
 import Minus from 'lucide-react-native/icons/minus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pause from 'lucide-react-native/icons/pause';
@@ -50,6 +51,7 @@ const GLYPHS = {
   search: Search,
   memo: NotebookPen,
   copy: Copy,
+  outline: List,
   discard: Trash,
   strike: Ban,
   minus: Minus,

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { startTransition, useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
-const REST_MS = 350;
+export const REST_MS = 350;
 
 /**
  * A button rests for a moment after it is pressed and after it comes into view. The second half of a double tap

@@ -5,7 +5,8 @@ export type Block =
   | { kind: 'paragraph'; text: string }
   | { kind: 'item'; marker: string; text: string }
   | { kind: 'quote'; text: string }
-  | { kind: 'table'; rows: string[][] };
+  /** `table` is all the rows of its table, the header first. */
+  | { kind: 'row'; cells: string[]; table: string[][] };
 
 /** A stretch of a string, in UTF-16 units, `end` excluded. */
 export interface Range {
@@ -21,21 +22,27 @@ function readLine(line: string): Block {
   if (mark === '>') return { kind: 'quote', text };
   if (mark) return { kind: 'item', marker: mark === '-' ? '・' : mark, text };
   if (/^\|.*\|$/.test(line)) {
-    const cells = line.slice(1, -1).split('|');
-    return { kind: 'table', rows: [cells.map(cell => cell.trim())] };
+    const cells = line
+      .slice(1, -1)
+      .split('|')
+      .map(cell => cell.trim());
+    return { kind: 'row', cells, table: [cells] };
   }
   return { kind: 'paragraph', text: line };
 }
 
-/** Each line is a block, except that neighbouring table rows or quote lines join. */
+/** Each line is a block, except that neighbouring quote lines join. */
 export function parseMarkdown(source: string): Block[] {
   const blocks: Block[] = [];
   let open: Block | undefined;
   for (const line of source.split('\n').map(raw => raw.trim())) {
     if (TABLE_RULE.test(line)) continue;
     const block = line ? readLine(line) : undefined;
-    if (open?.kind === 'table' && block?.kind === 'table') open.rows.push(...block.rows);
-    else if (open?.kind === 'quote' && block?.kind === 'quote') open.text += `\n${block.text}`;
+    if (open?.kind === 'row' && block?.kind === 'row') {
+      block.table = open.table;
+      block.table.push(block.cells);
+    }
+    if (open?.kind === 'quote' && block?.kind === 'quote') open.text += `\n${block.text}`;
     else {
       open = block;
       if (block) blocks.push(block);
@@ -44,8 +51,8 @@ export function parseMarkdown(source: string): Block[] {
   return blocks;
 }
 
-/** The pieces of inline text in a block: one, or a table's cells row by row. */
-export const inlinesOf = (block: Block): string[] => (block.kind === 'table' ? block.rows.flat() : [block.text]);
+/** The pieces of inline text in a block: one, or a row's cells. */
+export const inlinesOf = (block: Block): string[] => (block.kind === 'row' ? block.cells : [block.text]);
 
 /** Takes the `**` marks out of inline text and says which ranges of the result they emphasised. */
 export function parseEmphasis(source: string): { text: string; bold: Range[] } {

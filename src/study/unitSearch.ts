@@ -45,3 +45,14 @@ export const matchedText = ({ unit, line }: UnitHit): string =>
 /** The first block that holds the first word, or -1. */
 export const firstMatchIn = (blocks: readonly Block[], words: readonly string[]): number =>
   words.length ? blocks.findIndex(block => fold(plainTextOf(block)).includes(words[0])) : -1;
+
+const FULL_NAMES: Record<string, string> = {
+  行手法: '行政手続法',
+  行審法: '行政不服審査法',
+  行訴法: '行政事件訴訟法',
+  国賠: '国家賠償',
+};
+
+/** A query in the textbook's own spelling, which has no short names for laws and no 第 before an article. */
+export const respelt = (query: string): string =>
+  query.replace(/行[手審訴]法|国賠/g, short => FULL_NAMES[short]).replace(/第(?=[\d０-９]+条)|(?<=条)第/g, '');

@@ -52,7 +52,8 @@ function checkKey(question: SourceQuestion): Finding[] {
     }
     case 'multiBlank':
       return [
-        blanksIn(question.stem) !== 'アイウエ' && 'the stem needs the blanks ［ア］ to ［エ］',
+        blanksIn(question.stem.replace(/^.*/, '')) !== 'アイウエ' &&
+          'the stem needs a line of instruction, then a passage with the blanks ［ア］ to ［エ］',
         repeats(question.answer).length > 0 && 'one term fills two blanks',
         ...question.answer.map((term, blank) => {
           const opening = `［${KANA[blank]}］に入る。`;

@@ -10,11 +10,12 @@ function checkBlock(block: Block): string[] {
   const problems = inlinesOf(block)
     .filter(inline => UNDRAWABLE.test(parseEmphasis(inline).text))
     .map(inline => `the reader cannot draw this syntax: ${inline}`);
-  if (block.kind !== 'table') return problems;
-  const [header] = block.rows;
-  const fits =
-    header.length > 1 && header.length <= MOST_COLUMNS && block.rows.every(row => row.length === header.length);
-  return fits ? problems : [...problems, `every row of a table needs the same 2 to ${MOST_COLUMNS} cells: ${header}`];
+  if (block.kind !== 'row') return problems;
+  const { length } = block.cells;
+  const fits = length > 1 && length <= MOST_COLUMNS && length === block.table[0].length;
+  return fits
+    ? problems
+    : [...problems, `every row of a table needs the same 2 to ${MOST_COLUMNS} cells: ${block.cells}`];
 }
 
 function checkBody(body: string): string[] {

@@ -26,7 +26,7 @@ export function AnalysisScreen(): ReactElement {
           <EmptyState
             glyph="chart"
             title="まだ記録がありません"
-            text="問題を解くと、科目別の正答率と学習時間がここに出ます。"
+            text={'問題を解くと、科目別の正答率と\n学習時間がここに出ます。'}
             action={{ label: '問題を解く', onPress: () => practice.drawFresh() }}
           />
         ) : (

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { ActionButton, EmptyState, Footer, Group, ListBody, Page, TopBar, Txt } from '../../components';
+import { EmptyState, Group, ListBody, Page, TopBar, Txt } from '../../components';
 import { bank } from '../../data/bank';
 import { usePractice } from '../../hooks/usePractice';
 import type { StackProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffered } from '../../store/selectors/access';
 import { selectAnsweredIds } from '../../store/selectors/practice';
+import { PractiseThese } from '../question/PractiseThese';
 import { QuestionRow } from '../question/QuestionRow';
 import { UnitLinks } from '../textbook/components/UnitLinks';
 
@@ -52,11 +53,7 @@ export function CitationScreen({ navigation, route }: StackProps<'Citation'>): R
           )
         }
       />
-      {offered.length > 0 && (
-        <Footer>
-          <ActionButton label="これらの問題を解く" onPress={() => practice.workThrough(offered)} />
-        </Footer>
-      )}
+      <PractiseThese questionIds={offered} />
     </Page>
   );
 }

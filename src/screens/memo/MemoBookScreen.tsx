@@ -21,7 +21,7 @@ export function MemoBookScreen(): ReactElement {
     <EmptyState
       glyph="memo"
       title="メモはまだありません"
-      text="問題の解説やテキストで書いたメモが、ここに集まります。"
+      text={'解説やテキストで書いたメモが\nここに集まります。'}
       action={{ label: 'テキストを読む', onPress: () => openTab('Textbook') }}
     />
   );

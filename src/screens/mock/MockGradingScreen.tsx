@@ -8,6 +8,7 @@ import { useAppDispatch, useRecord } from '../../store/hooks';
 import { UNGRADED } from '../../study/grading';
 import { scoreMock } from '../../study/mockScore';
 import { SelfGrading } from '../question/SelfGrading';
+import { useConfirmGrade } from '../question/useConfirmGrade';
 
 /** Takes a mock's ungraded written answers one after another. */
 export function MockGradingScreen({ navigation, route }: StackProps<'MockGrading'>): ReactElement {
@@ -15,6 +16,7 @@ export function MockGradingScreen({ navigation, route }: StackProps<'MockGrading
   const dispatch = useAppDispatch();
   const items = useRecord('mockResults').find(sessionId)?.items ?? [];
   const [{ grade }, setDraft] = useState({ grade: UNGRADED });
+  const confirmGrade = useConfirmGrade();
   useStudyTime('reading');
 
   const [item, ...rest] = scoreMock(items).ungraded.filter(({ questionId }) => bank.questions.find(questionId));
@@ -36,7 +38,7 @@ export function MockGradingScreen({ navigation, route }: StackProps<'MockGrading
       <TopBar title={`問${items.indexOf(item) + 1}の自己採点`} />
       <SelfGrading key={question.id} question={question} given={item.given} grade={grade} onEdit={setDraft} />
       <Footer>
-        <ActionButton label="採点を確定する" onPress={confirm} />
+        <ActionButton label="採点を確定する" onPress={() => confirmGrade({ given: item.given, grade }, confirm)} />
       </Footer>
     </Page>
   );

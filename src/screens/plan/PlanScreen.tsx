@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { Body, EmptyState, GlyphButton, Page, TopBar } from '../../components';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { useAppSelector, useRecord, useToday } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
+import { selectPlan } from '../../store/selectors/plan';
 import { selectUnanswered } from '../../store/selectors/practice';
 import { PlanDays } from './components/PlanDays';
 import { PlanForm } from './components/PlanForm';
 
 export function PlanScreen(): ReactElement {
   const openTab = useOpenTab();
-  const today = useToday();
-  const plan = useRecord('plan');
-  const { examDate } = useRecord('settings');
+  const plan = useAppSelector(selectPlan);
   const isAllAnswered = useAppSelector(selectUnanswered).length === 0;
   const [isReplanning, setReplanning] = useState(false);
 
@@ -27,9 +26,8 @@ export function PlanScreen(): ReactElement {
         </Body>
       );
     }
-    const needsForm = !plan || !examDate || plan.examDate < today || examDate < today || isReplanning;
-    return needsForm ? (
-      <PlanForm onMade={() => setReplanning(false)} />
+    return !plan || isReplanning ? (
+      <PlanForm action={plan ? '計画を組み直す' : '計画を作る'} onMade={() => setReplanning(false)} />
     ) : (
       <PlanDays plan={plan} onReplan={() => setReplanning(true)} />
     );

@@ -2,7 +2,8 @@ import type { PurchaseOutcome } from '../../store/actions/premium';
 
 export const OUTCOME_MESSAGES: Record<PurchaseOutcome, string> = {
   premium: 'プレミアムを利用できます',
-  notOwned: '有効な購入は見つかりませんでした。購入したときと同じストアのアカウントかを確かめてください。',
+  notOwned:
+    '有効な購入は見つかりませんでした。プランの期間が終わっていないか、購入したときと同じアカウントかを、ストアで確かめてください。',
   cancelled: '手続きをキャンセルしました。料金はかかっていません。',
   pending: 'お支払いの完了か承認を待っています。完了すると、自動でプレミアムになります。',
   offline: 'インターネット接続が必要です。接続してから、もう一度お試しください。',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Body } from '../../components';
+import { Body, Txt } from '../../components';
 import { KANA, type SingleQuestion } from '../../data/content';
 import { toggled } from '../../study/lists';
 import { optionOrder } from '../../study/shuffle';
@@ -49,6 +49,11 @@ export function SingleQuestionView({
           />
         ))}
       </View>
+      <Txt
+        kind="small"
+        tone="muted"
+        className="pt-4"
+      >{`右端の印で、${statements.length ? '○×を付けたり選択肢を消したりできます' : '違うと思う選択肢を消せます'}。`}</Txt>
     </Body>
   );
 }

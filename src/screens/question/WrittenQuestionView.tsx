@@ -24,7 +24,7 @@ export function WrittenQuestionView({ question, draft, onEdit, notice }: Questio
           multiline
           submitBehavior="blurAndSubmit"
           enterKeyHint="done"
-          className="max-h-32 min-h-28"
+          className="max-h-44 min-h-28"
           defaultValue={textOf(draft.given)}
           counter={{ length: lengthOf(writtenOf(draft.given)), limit: WRITTEN_LIMIT }}
           hint={excess ? `解答は${WRITTEN_LIMIT}字までです。あと${excess}字減らしてください。` : undefined}

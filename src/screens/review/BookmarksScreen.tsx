@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ActionButton, EmptyState, Footer, ListBody, Page, TopBar } from '../../components';
+import { EmptyState, ListBody, Page, TopBar } from '../../components';
 import type { Subject } from '../../data/content';
 import { usePractice } from '../../hooks/usePractice';
 import { useAppSelector } from '../../store/hooks';
 import { selectBookmarkedIds } from '../../store/selectors/practice';
+import { PractiseThese } from '../question/PractiseThese';
 import { QuestionRow } from '../question/QuestionRow';
 import { isInSubjects, SubjectFilter } from './components/SubjectFilter';
 
@@ -16,7 +17,7 @@ export function BookmarksScreen(): ReactElement {
     <EmptyState
       glyph="bookmark"
       title={bookmarked.length ? 'この科目のブックマークはありません' : 'ブックマークはありません'}
-      text="問題の右上にあるしおりを押すと、ここに集まります。"
+      text={'問題の右上のしおりを押すと\nここに集まります。'}
       action={{ label: '問題を解く', onPress: () => practice.drawFresh(subjects[0]) }}
     />
   );
@@ -30,11 +31,7 @@ export function BookmarksScreen(): ReactElement {
         ListEmptyComponent={empty}
         renderItem={({ item }) => <QuestionRow questionId={item} />}
       />
-      {shown.length > 0 && (
-        <Footer>
-          <ActionButton label={`この${shown.length}問から解く`} onPress={() => practice.workThrough(shown)} />
-        </Footer>
-      )}
+      <PractiseThese questionIds={shown} />
     </Page>
   );
 }

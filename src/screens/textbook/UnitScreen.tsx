@@ -1,8 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
-import { ActionButton, Footer, GlyphButton, ListBody, Page, TopBar } from '../../components';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { GlyphButton, ListBody, Page, TopBar } from '../../components';
 import { bank } from '../../data/bank';
-import { parseMarkdown } from '../../data/markdown';
-import { usePractice } from '../../hooks/usePractice';
+import { parseMarkdown, type Block } from '../../data/markdown';
 import { useStudyTime } from '../../hooks/useStudyTime';
 import type { StackProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -10,7 +10,9 @@ import { selectIsOffered } from '../../store/selectors/access';
 import { wordsOf } from '../../study/search';
 import { firstMatchIn } from '../../study/unitSearch';
 import { SourceMemos } from '../memo/components/SourceMemos';
+import { PractiseThese } from '../question/PractiseThese';
 import { BlockView } from './components/BlockView';
+import { Outline } from './components/Outline';
 
 export function UnitScreen({ navigation, route }: StackProps<'Unit'>): ReactElement {
   const { unitId, query = '' } = route.params;
@@ -19,11 +21,12 @@ export function UnitScreen({ navigation, route }: StackProps<'Unit'>): ReactElem
   const words = useMemo(() => wordsOf(query), [query]);
   const match = useMemo(() => firstMatchIn(blocks, words), [blocks, words]);
   const related = questionIds.filter(useAppSelector(selectIsOffered));
-  const practice = usePractice();
+  const list = useRef<FlashListRef<Block>>(null);
   useStudyTime('reading');
   return (
     <Page>
       <TopBar title={title}>
+        <Outline blocks={blocks} onGo={index => list.current?.scrollToIndex({ index, animated: false })} />
         <GlyphButton
           glyph="memo"
           label="この単元のメモを書く"
@@ -31,6 +34,7 @@ export function UnitScreen({ navigation, route }: StackProps<'Unit'>): ReactElem
         />
       </TopBar>
       <ListBody
+        ref={list}
         data={blocks}
         keyExtractor={(_, index) => String(index)}
         // Blocks above a match are measured only when they are scrolled to, and must not push the text about.
@@ -40,11 +44,7 @@ export function UnitScreen({ navigation, route }: StackProps<'Unit'>): ReactElem
         renderItem={({ item }) => <BlockView block={item} words={words} />}
         ListFooterComponent={<SourceMemos sourceType="unit" sourceId={unitId} />}
       />
-      {related.length > 0 && (
-        <Footer>
-          <ActionButton label={`関連問題を解く（${related.length}問）`} onPress={() => practice.workThrough(related)} />
-        </Footer>
-      )}
+      <PractiseThese questionIds={related} label={`関連問題を解く（全${related.length}問）`} />
     </Page>
   );
 }

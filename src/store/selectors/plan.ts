@@ -1,6 +1,7 @@
-import type { PlanDay } from '../../data/records';
+import type { Plan, PlanDay } from '../../data/records';
 import { compareText } from '../../study/lists';
 import { statusOf, workLeft, type PlanStatus } from '../../study/plan';
+import type { RootState } from '../state';
 import { selectIsOffered } from './access';
 import { derived, record, selectToday } from './base';
 import { selectAnsweredIds } from './practice';
@@ -21,10 +22,17 @@ const selectRowOf = derived(
     },
 );
 
-export const selectPlanToday = derived([record('planDays'), selectToday, selectRowOf], (planDays, today, rowOf) => {
-  const day = planDays.find(today);
-  return day && rowOf(day);
-});
+/** The plan, for as long as the learner still has an exam ahead. */
+export const selectPlan = ({ records: { plan, settings }, status: { today } }: RootState): Plan | null =>
+  plan && plan.examDate >= today && (settings.examDate ?? '') >= today ? plan : null;
+
+export const selectPlanToday = derived(
+  [selectPlan, record('planDays'), selectToday, selectRowOf],
+  (plan, planDays, today, rowOf) => {
+    const day = plan ? planDays.find(today) : undefined;
+    return day && rowOf(day);
+  },
+);
 
 export const selectPlanRows = derived([record('planDays'), selectRowOf], (planDays, rowOf) =>
   planDays

@@ -26,6 +26,7 @@ export function BlankReasons({ question, attempt }: { question: BlankQuestion; a
             <Reason label={KANA[blank]} isTrue {...wordsOf(term)}>
               <Badge tone="right" label="答え" />
               {chosen === term && <Badge tone="right" label="あなたの解答" />}
+              {chosen !== null && chosen !== term && <Badge tone="wrong" label="間違えた空欄" />}
               {attempt && chosen === null && <Badge tone="muted" label="未解答" />}
             </Reason>
             {chosen !== null && chosen !== term && (

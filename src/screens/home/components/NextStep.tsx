@@ -48,7 +48,7 @@ function useNextStep(): Step {
       take: resumeMock,
     };
   if (allowance === 0)
-    return { title: '一問一答を解く', detail: '今日の無料分は終了。こちらは無制限です', take: openQuick };
+    return { title: '一問一答を解く', detail: '今日の無料分は終了。一問一答は何問でも解けます', take: openQuick };
   if (due.length)
     return {
       title: '今日の復習を始める',
@@ -64,7 +64,7 @@ function useNextStep(): Step {
   if (finalCheck.length) {
     return {
       title: '直前総点検を始める',
-      detail: `残り${finalCheck.length}問`,
+      detail: `対象の${finalCheck.length}問を苦手な順に`,
       take: () => start({ kind: 'review', questionIds: finalCheck }),
     };
   }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Row } from '../../../components';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { usePractice } from '../../../hooks/usePractice';
-import { useAppSelector, useRecord, useToday } from '../../../store/hooks';
-import { selectPlanToday } from '../../../store/selectors/plan';
+import { useAppSelector, useRecord } from '../../../store/hooks';
+import { selectPlan, selectPlanToday } from '../../../store/selectors/plan';
 import { selectDueIds } from '../../../store/selectors/review';
 import { DraftRows } from '../../memo/components/DraftRows';
 import { useOpenQuick } from '../../quick/useOpenQuick';
@@ -12,8 +12,7 @@ import { useOpenQuick } from '../../quick/useOpenQuick';
 function PlanRow(): ReactElement {
   const navigation = useNavigation();
   const practice = usePractice();
-  const today = useToday();
-  const plan = useRecord('plan');
+  const plan = useAppSelector(selectPlan);
   const row = useAppSelector(selectPlanToday);
   if (row?.left.length) {
     return (
@@ -26,7 +25,7 @@ function PlanRow(): ReactElement {
     );
   }
   const restDay = row ? '今日の分は完了しました' : '今日の予定はありません';
-  const detail = plan && plan.examDate >= today ? restDay : '試験日から逆算して作ります';
+  const detail = plan ? restDay : '試験日から逆算して作ります';
   return <Row glyph="plan" title="学習計画" detail={detail} onPress={() => navigation.navigate('Plan')} />;
 }
 
@@ -44,7 +43,7 @@ export function StudyMenu(): ReactElement {
       <Row
         glyph="review"
         title="今日の復習"
-        detail={due.length ? `忘れかけている${due.length}問` : '今日の分はありません'}
+        detail={due.length ? `復習どきの${due.length}問` : '今日の分はありません'}
         onPress={() =>
           due.length ? practice.start({ kind: 'review', questionIds: due }) : openTab('Review', { segment: 'due' })
         }

@@ -27,6 +27,7 @@ export function PlanDayRow({
       <View className="flex-row flex-wrap items-center gap-2 pb-1">
         <Txt bold>{shortDate(day.date)}</Txt>
         {badge && <Badge {...badge} />}
+        {badge && left.length > 0 && <Txt kind="small" tone="muted">{`残り${left.length}問`}</Txt>}
       </View>
       {day.entries.map(({ subject, questionIds, unitIds }) => (
         <Txt key={subject} kind="small">

@@ -38,6 +38,9 @@ export function PlanDays({ plan, onReplan }: { plan: Plan; onReplan: () => void 
       {examDate !== plan.examDate && (
         <Note text="試験日が変わりました。「組み直す」で、新しい試験日に合わせてください。" />
       )}
+      {past.some(row => row.left.length > 0) && (
+        <Note text="未達成の日の問題は、「これまで」から解くか、「組み直す」で割り振り直せます。" />
+      )}
       <LoadNote perDay={Math.max(0, ...ahead.map(row => row.left.length))} />
       <UnitLinks title="今日の単元" unitIds={current?.day.entries.flatMap(entry => entry.unitIds) ?? []} />
       <View className="pb-1 pt-6">

@@ -36,7 +36,7 @@ const typedPlan = (today: Day): v.GenericSchema<{ examDate: string; weekdays: nu
     ),
   );
 
-export function PlanForm({ onMade }: { onMade: () => void }): ReactElement {
+export function PlanForm({ action, onMade }: { action: string; onMade: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const today = useToday();
   const { examDate } = useRecord('settings');
@@ -81,7 +81,7 @@ export function PlanForm({ onMade }: { onMade: () => void }): ReactElement {
         )}
       </Body>
       <Footer>
-        <ActionButton label="計画を作る" onPress={handleSubmit(plan => dispatch(makePlan(plan)) && onMade())} />
+        <ActionButton label={action} onPress={handleSubmit(plan => dispatch(makePlan(plan)) && onMade())} />
       </Footer>
     </>
   );

@@ -5,6 +5,7 @@ import { editDraft, nextQuestion, submitAnswer } from '../../../store/actions/pr
 import { useAppStore } from '../../../store/hooks';
 import { selectPracticeStep, type PracticeStep } from '../../../store/selectors/sessions';
 import { excessLength, isAnswered, isComplete, UNGRADED } from '../../../study/grading';
+import { useConfirmGrade } from '../../question/useConfirmGrade';
 import type { AutoAdvance } from '../useAutoAdvance';
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 export const SessionButton = memo(
   ({ step: { open, question, attempt }, isLocked, autoAdvance }: Props): ReactElement => {
     const navigation = useNavigation();
+    const confirmGrade = useConfirmGrade();
     const { dispatch, getState } = useAppStore();
 
     const next = (): void => {
@@ -38,7 +40,7 @@ export const SessionButton = memo(
         return { label: 'プレミアムで続ける', onPress: () => navigation.navigate('Paywall', { reason: 'quota' }) };
       if (question.format !== 'written')
         return { label: '解答する', disabled: !isComplete(question, open.draft), onPress: submit };
-      if (grade) return { label: '採点を確定する', onPress: submit };
+      if (grade) return { label: '採点を確定する', onPress: () => confirmGrade(open.draft, submit) };
       const label = isAnswered(given) ? '解答する' : '書かずに解答例を見る';
       return { label, disabled: excessLength(given) > 0, onPress: () => dispatch(editDraft({ grade: UNGRADED })) };
     };

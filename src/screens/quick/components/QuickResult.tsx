@@ -44,6 +44,7 @@ export function QuickResult({ round }: { round: OpenQuick }): ReactElement {
                   text={item.statement}
                   note={item.note}
                 >
+                  <Badge tone="muted" label={`答え ${markOf(item.isTrue)}`} />
                   <Badge tone="wrong" label={`あなたの解答 ${markOf(!item.isTrue)}`} />
                 </Reason>
               ))}

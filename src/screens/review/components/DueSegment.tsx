@@ -23,7 +23,7 @@ export function DueSegment(): ReactElement {
           <EmptyState
             glyph="check"
             title="今日の復習はありません"
-            text="解いた問題は、忘れかけたころにここへ戻ってきます。"
+            text={'解いた問題は、忘れかけた頃に\nここへ戻ってきます。'}
             action={{ label: '新しい問題を解く', onPress: () => practice.drawFresh() }}
           />
         ) : (

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { ActionButton, EmptyState, Footer, ListBody, Segments, SwitchRow } from '../../../components';
+import { EmptyState, ListBody, Segments, SwitchRow } from '../../../components';
 import type { Subject } from '../../../data/content';
 import { usePractice } from '../../../hooks/usePractice';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMistakes } from '../../../store/selectors/review';
 import { questionIdsOf } from '../../../study/lists';
 import { orderMistakes, type MistakeOrder } from '../../../study/mistakes';
+import { PractiseThese } from '../../question/PractiseThese';
 import { QuestionRow } from '../../question/QuestionRow';
 import { clearingOf } from '../mistakeWords';
 import { isInSubjects, SubjectFilter } from './SubjectFilter';
@@ -35,7 +36,7 @@ export function MistakesSegment(): ReactElement {
     <EmptyState
       glyph="check"
       title={mistakes.length ? '残っている間違いはありません' : '間違えた問題はありません'}
-      text="間違えた問題はここに集まり、2回続けて正解すると克服になります。"
+      text={'間違えた問題はここに集まり、\n2回続けて正解すると克服です。'}
       action={{ label: '新しい問題を解く', onPress: () => practice.drawFresh(subjects[0]) }}
     />
   );
@@ -50,14 +51,7 @@ export function MistakesSegment(): ReactElement {
           <QuestionRow questionId={item.questionId} detail={`間違い${item.count}回・${clearingOf(item)}`} />
         )}
       />
-      {shown.length > 0 && (
-        <Footer>
-          <ActionButton
-            label={`この${shown.length}問から解き直す`}
-            onPress={() => practice.workThrough(questionIdsOf(shown))}
-          />
-        </Footer>
-      )}
+      <PractiseThese questionIds={questionIdsOf(shown)} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Prose, Txt } from '../../../components';
 import type { Block } from '../../../data/markdown';
-import { TableView } from './TableView';
+import { TableRow } from './TableRow';
 
 /** Draws one block of a unit, with `words` highlighted. */
 export const BlockView = memo(({ block, words }: { block: Block; words: readonly string[] }): ReactElement => {
@@ -34,11 +34,7 @@ export const BlockView = memo(({ block, words }: { block: Block; words: readonly
           </View>
         </View>
       );
-    case 'table':
-      return (
-        <View className="pb-1 pt-4">
-          <TableView rows={block.rows} words={words} />
-        </View>
-      );
+    case 'row':
+      return <TableRow table={block.table} cells={block.cells} words={words} />;
   }
 });

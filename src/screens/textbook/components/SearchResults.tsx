@@ -4,17 +4,19 @@ import { EmptyState, ListBody, Prose, Row } from '../../../components';
 import { bank } from '../../../data/bank';
 import { once } from '../../../data/once';
 import { snippetOf, wordsOf } from '../../../study/search';
-import { indexUnits, matchedText, searchUnits } from '../../../study/unitSearch';
+import { indexUnits, matchedText, respelt, searchUnits } from '../../../study/unitSearch';
 import { SUBJECT_NAMES } from '../../../wording/labels';
 
 export const unitIndex = once(() => indexUnits(bank.units.all()));
 
-export const SearchResults = memo(({ query }: { query: string }): ReactElement => {
+export const SearchResults = memo(({ query: typed }: { query: string }): ReactElement => {
   const navigation = useNavigation();
+  const found = searchUnits(unitIndex(), wordsOf(typed));
+  const query = found.length ? typed : respelt(typed);
   const words = wordsOf(query);
   return (
     <ListBody
-      data={searchUnits(unitIndex(), words)}
+      data={query === typed ? found : searchUnits(unitIndex(), words)}
       keyExtractor={hit => hit.unit.id}
       ListEmptyComponent={
         <EmptyState
