@@ -87,7 +87,7 @@
     - admin-state-liability-011
     - admin-state-liability-031
     - admin-local-government-013
-    - admin-local-government-030
+    - admin-local-government-024
     - admin-local-government-020
     - admin-instruments-011
     - admin-principles-027
@@ -95,14 +95,14 @@
     - civil-agency-prescription-010
     - civil-property-006
     - civil-security-016
-    - civil-obligations-001
+    - civil-obligations-013
     - civil-parties-discharge-004
     - civil-contracts-033
     - civil-torts-017
     - civil-family-002
     - commercial-code-016
     - commercial-shares-016
-    - commercial-shares-021
+    - commercial-shares-032
     - commercial-organs-008
     - commercial-organs-033
     - constitution-government-040
@@ -116,11 +116,11 @@
     - general-society-029
     - general-society-045
     - general-society-055
-    - general-statutes-016
+    - general-statutes-011
     - general-statutes-047
     - general-information-044
     - general-information-028
-    - general-information-012
+    - general-information-013
     - general-information-006
     - general-reading-001
     - general-reading-014
@@ -161,13 +161,13 @@
     - civil-obligations-009
     - civil-parties-discharge-007
     - civil-contracts-008
-    - civil-torts-019
+    - civil-torts-010
     - civil-succession-018
     - commercial-code-013
     - commercial-shares-013
     - commercial-shares-023
     - commercial-organs-011
-    - commercial-organs-026
+    - commercial-organs-024
     - constitution-other-rights-027
     - admin-acts-030
     - admin-local-government-056
@@ -182,7 +182,7 @@
     - general-statutes-006
     - general-statutes-036
     - general-information-034
-    - general-information-032
+    - general-information-048
     - general-information-018
     - general-information-025
     - general-reading-002
