@@ -1,4 +1,5 @@
 export { ActionButton } from './ActionButton';
+export { Aside } from './Aside';
 export { Badge, type BadgeTone } from './Badge';
 export { Body, ListBody } from './Body';
 export { CheckRow } from './CheckRow';
@@ -21,6 +22,7 @@ export { Row } from './Row';
 export { SearchField } from './SearchField';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
+export { SubjectChips, type SubjectChipsProps } from './SubjectChips';
 export { SwitchRow } from './SwitchRow';
 export { Tappable } from './Tappable';
 export { TabTitle, TopBar } from './TopBar';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
-import { Prose, TruthMark, Txt } from '../../../components';
+import { Aside, TruthMark, Txt } from '../../../components';
 import { OptionText } from '../../question/OptionText';
 
 type Props = PropsWithChildren<{ label: string; isTrue: boolean; text: string; note: string }>;
@@ -15,9 +15,7 @@ export function Reason({ label, isTrue, text, note, children }: Props): ReactEle
         {children}
       </View>
       <OptionText text={text} />
-      <View className="mt-1 rounded-button bg-wash px-3 py-2.5">
-        <Prose rich text={note} />
-      </View>
+      <Aside className="mt-1" text={note} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { selectAllowance } from '../../../store/selectors/access';
 import { selectPlanToday } from '../../../store/selectors/plan';
 import { selectUnanswered } from '../../../store/selectors/practice';
 import { selectDueIds, selectFinalCheckIds } from '../../../store/selectors/review';
-import { selectPracticeStep } from '../../../store/selectors/sessions';
+import { selectPracticeLocked, selectPracticeStep } from '../../../store/selectors/sessions';
 import { countdown } from '../../../wording/formats';
 import { useResumeMock } from '../../mock/useResumeMock';
 import { useOpenQuick } from '../../quick/useOpenQuick';
@@ -24,6 +24,7 @@ function useNextStep(): Step {
   const { start, resume, drawFresh } = usePractice();
   const openQuick = useOpenQuick();
   const step = useAppSelector(selectPracticeStep);
+  const isLocked = useAppSelector(selectPracticeLocked);
   const mock = useRecord('mock');
   const quick = useRecord('quick');
   const mockSeconds = useRecord('mockRemainingSec');
@@ -34,7 +35,7 @@ function useNextStep(): Step {
   const finalCheck = useAppSelector(selectFinalCheckIds);
   const fresh = useAppSelector(selectUnanswered).length;
 
-  if (step && (step.attempt || allowance > 0)) {
+  if (step && !isLocked) {
     return {
       title: '演習を再開する',
       detail: `${step.open.questionIds.length}問中${step.open.index + 1}問目から`,

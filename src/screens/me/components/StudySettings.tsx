@@ -10,9 +10,7 @@ const SIZE_NAMES = { normal: '標準', large: '大', largest: '特大' };
 export function StudySettings(): ReactElement {
   return (
     <>
-      <Group title="1回の問題数">
-        <CountChoice />
-      </Group>
+      <CountChoice />
       <Group title="出題のしかた">
         <SwitchRow title="選択肢をシャッフル" detail="番号で答えを覚えるのを防ぎます" {...useSetting('shuffle')} />
         <SwitchRow

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Chips, Group, Row, Segments } from '../../../components';
-import { DIFFICULTIES, FORMATS, SUBJECTS, type Subject } from '../../../data/content';
+import { Chips, Group, Row, Segments, SubjectChips } from '../../../components';
+import { DIFFICULTIES, FORMATS, type Subject } from '../../../data/content';
 import { SOURCES, type Filter } from '../../../data/records';
-import { DIFFICULTY_NAMES, FORMAT_NAMES, SUBJECT_NAMES } from '../../../wording/labels';
+import { DIFFICULTY_NAMES, FORMAT_NAMES } from '../../../wording/labels';
 import { CountChoice } from './CountChoice';
 import { TopicSheet, unitsIn } from './TopicSheet';
 import { yearName, YearSheet } from './YearSheet';
@@ -47,13 +47,7 @@ export function FilterFields({ filter, onChange }: Props): ReactElement {
         onChange={set('source')}
       />
       <Group title="科目">
-        <Chips
-          label="科目"
-          options={SUBJECTS}
-          nameOf={subject => SUBJECT_NAMES[subject]}
-          value={filter.subjects}
-          onChange={setSubjects}
-        />
+        <SubjectChips value={filter.subjects} onChange={setSubjects} />
       </Group>
       <Group title="形式">
         <Chips
@@ -73,9 +67,7 @@ export function FilterFields({ filter, onChange }: Props): ReactElement {
           onChange={set('difficulties')}
         />
       </Group>
-      <Group title="1回の問題数">
-        <CountChoice />
-      </Group>
+      <CountChoice />
       <Group title="さらに絞り込む">
         <Row title="テーマ" value={summarise(filter.topics)} onPress={() => setSheet('topics')} />
         <Row title="年度" value={summarise(filter.years.map(yearName))} onPress={() => setSheet('years')} />

@@ -1,10 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
-import { ActionButton, Chips, Gauge, Glyph, Sheet, Tappable, TopBar, Txt } from '../../../components';
-import { SUBJECTS, type Subject } from '../../../data/content';
+import { ActionButton, Gauge, Glyph, Sheet, SubjectChips, Tappable, TopBar, Txt } from '../../../components';
+import type { Subject } from '../../../data/content';
 import { useSetting } from '../../../hooks/useSetting';
 import { startQuick } from '../../../store/actions/quick';
 import { useAppDispatch } from '../../../store/hooks';
-import { SUBJECT_NAMES } from '../../../wording/labels';
 
 /** The top of quick mode, with the choice of subjects. */
 export const QuickBar = memo(({ index, count }: { index: number; count: number }): ReactElement => {
@@ -36,13 +35,7 @@ export const QuickBar = memo(({ index, count }: { index: number; count: number }
           onClose={close}
           actions={<ActionButton label="この科目で始める" onPress={restart} />}
         >
-          <Chips
-            label="科目"
-            options={SUBJECTS}
-            nameOf={subject => SUBJECT_NAMES[subject]}
-            value={choosing}
-            onChange={setChoosing}
-          />
+          <SubjectChips value={choosing} onChange={setChoosing} />
         </Sheet>
       )}
     </>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Body, Prose, Txt } from '../../../components';
+import { Aside, Body, Txt } from '../../../components';
 import type { QuickItem } from '../../../data/content';
 import { placeOf } from '../../../wording/labels';
 import { SwipeAway } from './SwipeAway';
@@ -23,9 +23,7 @@ export const QuickCard = memo(({ item, isRevealed, onSwipe }: Props): ReactEleme
         </Txt>
         {isRevealed && (
           <>
-            <View className="mt-4 rounded-button bg-wash px-3 py-2.5">
-              <Prose rich text={item.note} />
-            </View>
+            <Aside className="mt-4" text={item.note} />
             <Txt kind="small" tone="muted" className="pt-4 text-center">
               横にスワイプしても次へ進めます
             </Txt>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Prose, Txt } from '../../../components';
+import { Aside, Prose, Txt } from '../../../components';
 import type { Block } from '../../../data/markdown';
 import { TableRow } from './TableRow';
 
@@ -29,9 +29,7 @@ export const BlockView = memo(({ block, words }: { block: Block; words: readonly
     case 'quote':
       return (
         <View className="pt-4">
-          <View className="rounded-button bg-wash px-3 py-2.5">
-            <Prose rich text={block.text} words={words} />
-          </View>
+          <Aside text={block.text} words={words} />
         </View>
       );
     case 'row':
