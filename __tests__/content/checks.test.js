@@ -60,7 +60,7 @@ test('sound content has no problems, and gives quick items, links and a citation
       { id: 'admin-x-001-1', statement: SENTENCES[1], isTrue: true },
     ],
     units: [{ questionIds: ['admin-x-001'] }],
-    citations: { citedBy: { 民法95条: { unitIds: ['admin-x'], questionIds: ['admin-x-001'] } } },
+    citations: { 民法95条: { unitIds: ['admin-x'], questionIds: ['admin-x-001'] } },
   });
 });
 

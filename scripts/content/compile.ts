@@ -64,17 +64,16 @@ function compileQuickItems({ subject, questions, quick }: SourceUnit, inMocks: S
 }
 
 function indexCitations(source: Source): CitationIndex {
-  const { laws } = source.authorities;
-  const find = citationFinder(laws);
-  const citedBy: CitationIndex['citedBy'] = {};
+  const findCitations = citationFinder(source.authorities.laws);
+  const citedBy: CitationIndex = {};
   for (const { id, kind, text } of passagesOf(source)) {
     if (kind === 'quick') continue;
-    for (const key of new Set(find(text).map(citation => citation.key))) {
+    for (const key of new Set(findCitations(text).map(citation => citation.key))) {
       citedBy[key] ??= { unitIds: [], questionIds: [] };
       citedBy[key][kind === 'unit' ? 'unitIds' : 'questionIds'].push(id);
     }
   }
-  return { laws, citedBy };
+  return citedBy;
 }
 
 export function compile(source: Source): Content {
@@ -91,5 +90,6 @@ export function compile(source: Source): Content {
       .filter(unit => unit.body),
     mockSets: source.mocks,
     citations: indexCitations(source),
+    lawNames: source.authorities.laws,
   };
 }

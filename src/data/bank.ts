@@ -17,13 +17,11 @@ function shelf<T extends { id: string }>(load: () => T[]): Shelf<T> {
   return { all, find, pick: ids => ids.flatMap(id => find(id) ?? []) };
 }
 
-const citations = once((): CitationIndex => require('../../assets/content/citations.json'));
-
 export const bank = {
   questions: shelf<Question>(() => require('../../assets/content/questions.json')),
   quickItems: shelf<QuickItem>(() => require('../../assets/content/quickItems.json')),
   units: shelf<Unit>(() => require('../../assets/content/units.json')),
   mockSets: shelf<MockSet>(() => require('../../assets/content/mockSets.json')),
-  citations,
-  citationFinder: once(() => citationFinder(citations().laws)),
+  citations: once((): CitationIndex => require('../../assets/content/citations.json')),
+  citationFinder: once(() => citationFinder(require('../../assets/content/lawNames.json'))),
 };

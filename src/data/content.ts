@@ -85,11 +85,8 @@ export interface MockSet {
   questionIds: string[];
 }
 
-export interface CitationIndex {
-  laws: string[];
-  /** By article or case, the content that cites it. */
-  citedBy: Record<string, { unitIds: string[]; questionIds: string[] }>;
-}
+/** Maps an article or case to the ids of the content that cites it. */
+export type CitationIndex = Record<string, { unitIds: string[]; questionIds: string[] }>;
 
 export interface Content {
   questions: Question[];
@@ -97,4 +94,6 @@ export interface Content {
   units: Unit[];
   mockSets: MockSet[];
   citations: CitationIndex;
+  /** Separate from `citations`, so that rendering a link does not load the whole index. */
+  lawNames: string[];
 }

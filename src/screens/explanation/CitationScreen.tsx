@@ -13,7 +13,7 @@ import { UnitLinks } from '../textbook/components/UnitLinks';
 /** The units and questions that cite an article or a case. */
 export function CitationScreen({ navigation, route }: StackProps<'Citation'>): ReactElement {
   const { citation } = route.params;
-  const { unitIds = [], questionIds = [] } = bank.citations().citedBy[citation] ?? {};
+  const { unitIds = [], questionIds = [] } = bank.citations()[citation] ?? {};
   const offered = questionIds.filter(useAppSelector(selectIsOffered));
   const answered = useAppSelector(selectAnsweredIds);
   const practice = usePractice();
