@@ -6,6 +6,7 @@ export { CheckRow } from './CheckRow';
 export { Chips } from './Chips';
 export { CosmosMark } from './CosmosMark';
 export { DecisionHost, useAsk } from './Decisions';
+export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { Figures } from './Figures';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Body, Group, Prose } from '../../../components';
+import { Body, Deferred, Group, Prose } from '../../../components';
 import type { Question } from '../../../data/content';
 import type { Attempt } from '../../../data/records';
 import { SourceMemos } from '../../memo/components/SourceMemos';
@@ -26,8 +26,10 @@ export const ExplanationView = memo(({ question, attempt, isFresh }: Props): Rea
     <Group title="考え方">
       <Prose rich text={question.explanation} />
     </Group>
-    <UnitLinks unitIds={question.unitIds} />
-    <SourceMemos sourceType="question" sourceId={question.id} />
-    <History question={question} />
+    <Deferred>
+      <UnitLinks unitIds={question.unitIds} />
+      <SourceMemos sourceType="question" sourceId={question.id} />
+      <History question={question} />
+    </Deferred>
   </Body>
 ));
