@@ -296,3 +296,13 @@ test('quick mode reveals the note, goes on by swipe or button, survives a kill, 
   await learner.tap(/^一問一答/);
   await learner.sees(missed.statement);
 });
+
+test('the next question is mounted but hidden while the explanation is shown', async ({ learner, page }) => {
+  await learner.onboard();
+  await learner.practise('5肢択一');
+  await learner.answer(true);
+  const nextOptions = page.getByRole('radiogroup', { name: '選択肢', exact: true, includeHidden: true });
+  await learner.sees('考え方');
+  await expect(nextOptions).toBeAttached();
+  await expect(nextOptions).toBeHidden();
+});

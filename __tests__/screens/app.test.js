@@ -28,6 +28,16 @@ test("on the phone's own components, a learner resumes, answers and reaches the 
   expect(hideSplash).toHaveBeenCalled();
 });
 
+test('an answer to a pre-rendered question is recorded for that question', async () => {
+  const app = newLearner();
+  const [firstQuestion, secondQuestion] = offered.filter(({ asks, statements }) => asks && !statements);
+  app.dispatch(startPractice({ questionIds: [firstQuestion.id, secondQuestion.id] }));
+  render(<App services={memoryServices(app.phone)} />);
+  for (const text of ['演習を再開する', firstQuestion.options[0], '解答する']) await press(text);
+  for (const text of ['次の問題へ', secondQuestion.options[2], '解答する']) await press(text);
+  expect(afterRestart(app.phone).attempts[1]).toMatchObject({ questionId: secondQuestion.id, given: 2 });
+});
+
 test('a render error shows a way back to Home', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const services = memoryServices(newLearner().phone);

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { Activity, type ReactElement } from 'react';
 import { Page, TouchWatch } from '../../components';
 import { useAfterVerdict } from '../../hooks/useAfterVerdict';
 import { useStudyTime } from '../../hooks/useStudyTime';
 import { useAppSelector } from '../../store/hooks';
-import { selectPracticeStep, selectPracticeLocked } from '../../store/selectors/sessions';
+import { getNextPracticeStep, selectPracticeLocked, selectPracticeStep } from '../../store/selectors/sessions';
 import { AttemptVerdict } from '../explanation/components/Verdict';
 import { SessionBar } from './components/SessionBar';
 import { SessionBody } from './components/SessionBody';
@@ -13,15 +13,25 @@ import { useAutoAdvance, type AutoAdvance } from './useAutoAdvance';
 function CurrentStep({ autoAdvance }: { autoAdvance: AutoAdvance }): ReactElement | null {
   const step = useAppSelector(selectPracticeStep);
   const isLocked = useAppSelector(selectPracticeLocked);
-  const shown = useAfterVerdict(step, step?.attempt !== undefined);
-  if (!step || !shown) return null;
+  const visibleStep = useAfterVerdict(step, step?.attempt !== undefined);
+  if (!step || !visibleStep) return null;
   const { open, question, attempt } = step;
+  // The next question is pre-rendered, hidden, while the explanation is on screen.
+  const nextStep = visibleStep.attempt && getNextPracticeStep(visibleStep.open);
+  const mountedSteps = nextStep ? [visibleStep, nextStep] : [visibleStep];
   return (
     <>
       <SessionBar questionId={question.id} index={open.index} count={open.questionIds.length} />
       {attempt && <AttemptVerdict question={question} attempt={attempt} />}
-      <SessionBody key={`${open.id}-${question.id}`} step={shown} isLocked={isLocked} />
-      <SessionButton step={shown} isLocked={isLocked} autoAdvance={autoAdvance} />
+      {mountedSteps.map(mountedStep => (
+        <Activity
+          key={`${open.id}-${mountedStep.open.index}`}
+          mode={mountedStep === visibleStep ? 'visible' : 'hidden'}
+        >
+          <SessionBody step={mountedStep} isLocked={isLocked} />
+        </Activity>
+      ))}
+      <SessionButton step={visibleStep} isLocked={isLocked} autoAdvance={autoAdvance} />
     </>
   );
 }

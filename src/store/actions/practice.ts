@@ -1,12 +1,11 @@
 /** Practice and review sessions. */
-import { bank } from '../../data/bank';
 import type { Draft, OpenPractice } from '../../data/records';
 import { isComplete } from '../../study/grading';
 import { distinct } from '../../study/lists';
 import { charge } from '../../study/quota';
 import type { Transaction } from '../persistence/transaction';
 import { selectAllowance, selectIsOffered } from '../selectors/access';
-import { selectPracticeStep } from '../selectors/sessions';
+import { getNextPracticeStep, selectPracticeStep } from '../selectors/sessions';
 import type { Thunk } from '../state';
 import { recordAnswer } from './answer';
 import { readClock } from './clock';
@@ -85,9 +84,9 @@ export const nextQuestion = (): Thunk<'open' | 'ended'> => (dispatch, getState) 
     saveWithTime((tx, { now }) => {
       const open = tx.get('practice');
       if (open?.verdictId === undefined) return;
-      const index = open.questionIds.findIndex((id, place) => place > open.index && bank.questions.find(id));
-      if (index < 0) closePractice(tx, now);
-      else tx.set('practice', { ...open, index, draft: {}, questionSeconds: 0, verdictId: undefined });
+      const nextStep = getNextPracticeStep(open);
+      if (nextStep) tx.set('practice', nextStep.open);
+      else closePractice(tx, now);
     }),
   );
   return getState().records.practice ? 'open' : 'ended';

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { Body, EmptyState, Note } from '../../../components';
 import type { Draft } from '../../../data/records';
 import { editDraft } from '../../../store/actions/practice';
@@ -12,12 +12,8 @@ import { SelfGrading } from '../../question/SelfGrading';
 export const SessionBody = memo(({ step, isLocked }: { step: PracticeStep; isLocked: boolean }): ReactElement => {
   const { open, question, attempt } = step;
   const dispatch = useAppDispatch();
+  // A stable `onEdit` lets a pre-rendered QuestionView skip its render when it becomes visible.
   const onEdit = useCallback((edit: Draft): void => dispatch(editDraft(edit)), [dispatch]);
-  const shortened = open.cutShort && open.index === 0 ? open.questionIds.length : 0;
-  const notice = useMemo(
-    () => shortened > 0 && <Note text={`今日の無料分が残り${shortened}問のため、今回は${shortened}問を出題します。`} />,
-    [shortened],
-  );
 
   const { draft, seed } = open;
   if (attempt) return <ExplanationView question={question} attempt={attempt} isFresh />;
@@ -35,5 +31,9 @@ export const SessionBody = memo(({ step, isLocked }: { step: PracticeStep; isLoc
   if (question.format === 'written' && draft.grade) {
     return <SelfGrading question={question} given={draft.given} grade={draft.grade} onEdit={onEdit} />;
   }
+  const questionCount = open.questionIds.length;
+  const notice = open.cutShort && open.index === 0 && (
+    <Note text={`今日の無料分が残り${questionCount}問のため、今回は${questionCount}問を出題します。`} />
+  );
   return <QuestionView question={question} draft={draft} seed={seed} onEdit={onEdit} notice={notice} />;
 });
