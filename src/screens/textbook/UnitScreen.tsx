@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
-import { GlyphButton, ListBody, Page, TopBar } from '../../components';
+import { Deferred, GlyphButton, ListBody, Page, TopBar } from '../../components';
 import { bank } from '../../data/bank';
 import { parseMarkdown, type Block } from '../../data/markdown';
 import { useStudyTime } from '../../hooks/useStudyTime';
@@ -11,6 +11,7 @@ import { wordsOf } from '../../study/search';
 import { firstMatchIn } from '../../study/unitSearch';
 import { SourceMemos } from '../memo/components/SourceMemos';
 import { PractiseThese } from '../question/PractiseThese';
+import { groupBlocks } from './blockGroups';
 import { BlockView } from './components/BlockView';
 import { Outline } from './components/Outline';
 
@@ -19,14 +20,22 @@ export function UnitScreen({ navigation, route }: StackProps<'Unit'>): ReactElem
   const { title = '', body = '', questionIds = [] } = bank.units.find(unitId) ?? {};
   const blocks = useMemo(() => parseMarkdown(body), [body]);
   const words = useMemo(() => wordsOf(query), [query]);
-  const match = useMemo(() => firstMatchIn(blocks, words), [blocks, words]);
+  const matchIndex = useMemo(() => firstMatchIn(blocks, words), [blocks, words]);
+  const groups = useMemo(() => {
+    const scrollTargets = blocks.filter((block, index) => block.kind === 'heading' || index === matchIndex);
+    return groupBlocks(blocks, new Set(scrollTargets));
+  }, [blocks, matchIndex]);
+  const getGroupIndex = (blockIndex: number): number => groups.findIndex(group => group.includes(blocks[blockIndex]));
   const related = questionIds.filter(useAppSelector(selectIsOffered));
-  const list = useRef<FlashListRef<Block>>(null);
+  const list = useRef<FlashListRef<Block[]>>(null);
   useStudyTime('reading');
   return (
     <Page>
       <TopBar title={title}>
-        <Outline blocks={blocks} onGo={index => list.current?.scrollToIndex({ index, animated: false })} />
+        <Outline
+          blocks={blocks}
+          onGo={blockIndex => list.current?.scrollToIndex({ index: getGroupIndex(blockIndex), animated: false })}
+        />
         <GlyphButton
           glyph="memo"
           label="この単元のメモを書く"
@@ -35,14 +44,23 @@ export function UnitScreen({ navigation, route }: StackProps<'Unit'>): ReactElem
       </TopBar>
       <ListBody
         ref={list}
-        data={blocks}
+        data={groups}
         keyExtractor={(_, index) => String(index)}
         // Blocks above a match are measured only when they are scrolled to, and must not push the text about.
         maintainVisibleContentPosition={{ disabled: false }}
-        getItemType={block => block.kind}
-        initialScrollIndex={match > 0 ? match : undefined}
-        renderItem={({ item }) => <BlockView block={item} words={words} />}
-        ListFooterComponent={<SourceMemos sourceType="unit" sourceId={unitId} />}
+        initialScrollIndex={matchIndex > 0 ? getGroupIndex(matchIndex) : undefined}
+        renderItem={({ item: group }) => (
+          <>
+            {group.map((block, index) => (
+              <BlockView key={index} block={block} words={words} />
+            ))}
+          </>
+        )}
+        ListFooterComponent={
+          <Deferred>
+            <SourceMemos sourceType="unit" sourceId={unitId} />
+          </Deferred>
+        }
       />
       <PractiseThese questionIds={related} label={`関連問題を解く（全${related.length}問）`} />
     </Page>
