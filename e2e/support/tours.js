@@ -151,6 +151,26 @@ const TOURS = {
     },
   },
 
+  'no quota left and no unanswered questions': {
+    scenario: 'studying',
+    async walk(learner, stop) {
+      await learner.practise('5肢択一');
+      await learner.answer(true);
+      await learner.overwrite('quota', JSON.stringify([{ date: '2027-03-01', used: 20 }]));
+      await learner.tap(/演習を再開する/);
+      await learner.tap('次の問題へ');
+      await learner.sees('今日の無料分を解き終えました');
+      await stop('session-locked');
+
+      const [card] = await learner.rows('cards');
+      await learner.overwrite('cards/0', JSON.stringify(questions.map(({ id }) => ({ ...card, questionId: id }))));
+      await learner.overwrite('manifest/cards', JSON.stringify(['0']));
+      await learner.tap(/^学習計画/);
+      await learner.sees('すべての問題を解き終えました');
+      await stop('plan-all-answered');
+    },
+  },
+
   'a mock': {
     scenario: 'premium',
     async walk(learner, stop) {
