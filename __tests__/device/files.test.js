@@ -15,7 +15,9 @@ jest.mock('@react-native-documents/picker', () => ({
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/app data/cache',
   DocumentDirectoryPath: '/app data/documents',
-  ...Object.fromEntries(['exists', 'mkdir', 'readFile', 'stat', 'unlink', 'writeFile'].map(name => [name, jest.fn()])),
+  ...Object.fromEntries(
+    ['appendFile', 'exists', 'mkdir', 'readFile', 'stat', 'unlink', 'writeFile'].map(name => [name, jest.fn()]),
+  ),
 }));
 
 const OUTGOING_PATH = '/app data/cache/outbox/backup.json';
@@ -38,6 +40,8 @@ beforeEach(() => {
   };
   fs.exists.mockImplementation(async uri => matching(uri).length > 0);
   fs.writeFile.mockImplementation(async (path, text) => (disk[path] = text));
+  // Each call is encoded separately, so half of a surrogate pair becomes U+FFFD.
+  fs.appendFile.mockImplementation(async (path, text) => (disk[path] += Buffer.from(text).toString()));
   fs.readFile.mockImplementation(async uri => disk[existing(uri)[0]]);
   fs.stat.mockImplementation(async uri => ({ size: Buffer.byteLength(disk[existing(uri)[0]]) }));
   fs.unlink.mockImplementation(async uri => existing(uri).forEach(path => delete disk[path]));
@@ -176,6 +180,32 @@ describe('snapshots', () => {
     await files.writeSnapshot(1, 'Tuesday');
     expect([await files.readSnapshot(0), await files.readSnapshot(1)]).toEqual(['Monday', 'Tuesday']);
     expect(Object.keys(disk)).toEqual(['/app data/documents/snapshot-0.json', '/app data/documents/snapshot-1.json']);
+  });
+
+  test('a large snapshot is written in chunks of bounded length', async () => {
+    await files.writeSnapshot(0, 'x'.repeat(100_000));
+    const chunkLengths = fs.appendFile.mock.calls.map(([, chunk]) => chunk.length);
+    expect(chunkLengths).toEqual([32_768, 32_768, 32_768, 1696]);
+  });
+
+  test('a surrogate pair at a chunk boundary is preserved', async () => {
+    const text = `x${'𠮟'.repeat(50_000)}`;
+    await files.writeSnapshot(0, text);
+    expect(await files.readSnapshot(0)).toBe(text);
+  });
+
+  test('a write replaces the previous contents of its slot', async () => {
+    await files.writeSnapshot(0, 'Wednesday');
+    await files.writeSnapshot(0, 'Friday');
+    expect(await files.readSnapshot(0)).toBe('Friday');
+  });
+
+  test('an error from beforeChunk stops the write', async () => {
+    const abortAfterFirstChunk = () => {
+      if (fs.appendFile.mock.calls.length > 0) throw new Error('aborted');
+    };
+    await expect(files.writeSnapshot(0, 'x'.repeat(100_000), abortAfterFirstChunk)).rejects.toThrow('aborted');
+    expect(fs.appendFile).toHaveBeenCalledTimes(1);
   });
 
   test('a slot never written reads as nothing', async () => {

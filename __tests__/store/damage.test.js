@@ -96,6 +96,21 @@ describe('the daily snapshot', () => {
     expect((await app.dispatch(findSnapshot())).exportedAt).toBe(firstAt);
   });
 
+  test('is written once when two calls overlap', async () => {
+    const app = await busyLearner();
+    const writeSnapshot = jest.spyOn(app.services.files, 'writeSnapshot');
+    await Promise.all([app.dispatch(saveSnapshot()), app.dispatch(saveSnapshot())]);
+    expect(writeSnapshot).toHaveBeenCalledTimes(1);
+  });
+
+  test('is retried after a failed write', async () => {
+    const app = await busyLearner();
+    jest.spyOn(app.services.files, 'writeSnapshot').mockRejectedValueOnce(new Error('ENOSPC'));
+    await app.dispatch(saveSnapshot());
+    await app.dispatch(saveSnapshot());
+    expect(app.phone.snapshots).toHaveLength(1);
+  });
+
   test('is not written during study', async () => {
     const app = await busyLearner();
     app.dispatch(beginStudy('reading'));

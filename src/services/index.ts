@@ -58,7 +58,8 @@ export interface Files {
   share: (name: string, text: string) => Promise<'done' | 'cancelled'>;
   save: (name: string, text: string) => Promise<'done' | 'cancelled'>;
   pick: (mostBytes: number) => Promise<{ text: string } | 'cancelled' | 'tooLarge'>;
-  writeSnapshot: (slot: SnapshotSlot, text: string) => Promise<void>;
+  /** Calls `beforeChunk` before each partial write. If that throws, the write rejects and the file is incomplete. */
+  writeSnapshot: (slot: SnapshotSlot, text: string, beforeChunk?: () => void) => Promise<void>;
   readSnapshot: (slot: SnapshotSlot) => Promise<string | undefined>;
 }
 

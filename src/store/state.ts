@@ -21,6 +21,7 @@ interface Status {
   damagedKeys: string[];
   failedWrites: number;
   restores: number;
+  isSavingSnapshot: boolean;
 }
 
 const initialStatus: Status = {
@@ -30,6 +31,7 @@ const initialStatus: Status = {
   damagedKeys: [],
   failedWrites: 0,
   restores: 0,
+  isSavingSnapshot: false,
 };
 
 export const statusSlice = createSlice({

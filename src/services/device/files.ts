@@ -1,4 +1,5 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
@@ -19,11 +20,28 @@ const OUTBOX = `${CachesDirectoryPath}/outbox`;
 
 const snapshotPath = (slot: SnapshotSlot): string => `${DocumentDirectoryPath}/snapshot-${slot}.json`;
 
+/** In UTF-16 code units. Encoding this many takes about one frame. */
+const WRITE_CHUNK_LENGTH = 32_768;
+
+/** react-native-fs encodes its input as base64 on the JS thread, so one call with a whole backup would block input. */
+async function writeInChunks(path: string, text: string, beforeChunk?: () => void): Promise<void> {
+  await writeFile(path, '', 'utf8');
+  let start = 0;
+  while (start < text.length) {
+    beforeChunk?.();
+    const limit = start + WRITE_CHUNK_LENGTH;
+    const splitsSurrogatePair = (text.codePointAt(limit - 1) ?? 0) > 0xffff;
+    const end = splitsSurrogatePair ? limit + 1 : limit;
+    await appendFile(path, text.slice(start, end), 'utf8');
+    start = end;
+  }
+}
+
 /** Returns the file's URI. It stays until the next one, since the receiving app may read it after the sheet closes. */
 async function putInOutbox(name: string, text: string): Promise<string> {
   if (await exists(OUTBOX)) await unlink(OUTBOX);
   await mkdir(OUTBOX);
-  await writeFile(`${OUTBOX}/${name}`, text, 'utf8');
+  await writeInChunks(`${OUTBOX}/${name}`, text);
   return encodeURI(`file://${OUTBOX}/${name}`);
 }
 
@@ -71,7 +89,7 @@ export const files: Files = {
     throw new Error(copy.copyError);
   },
 
-  writeSnapshot: async (slot, text) => writeFile(snapshotPath(slot), text, 'utf8'),
+  writeSnapshot: (slot, text, beforeChunk) => writeInChunks(snapshotPath(slot), text, beforeChunk),
 
   readSnapshot: async slot => ((await exists(snapshotPath(slot))) ? readFile(snapshotPath(slot), 'utf8') : undefined),
 };

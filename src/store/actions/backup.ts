@@ -50,7 +50,7 @@ export const keepReadable =
   async (dispatch, _getState, { db }) =>
     dispatch(restore(await db.readAll(stage(onProgress, 0, 0.5)), stage(onProgress, 0.5, 1)));
 
-/** Writes today's snapshot over the older of two files. It gives way to study, and is made only of sound data. */
+/** Writes today's snapshot over the older of two files. Aborts if study starts or a record is damaged. */
 export const saveSnapshot =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { db, meter, services }) => {
@@ -59,18 +59,24 @@ export const saveSnapshot =
     const day = dayOf(now);
     const hasStudied = totals.streakMark !== null;
     if (snapshotMark?.day === day || !hasStudied) return;
-    const giveWay = (): void => {
-      if (meter.turn || db.damagedKeys.length) throw new Error('Snapshot put off');
+    // Concurrent calls would interleave their chunks in one file.
+    if (getState().status.isSavingSnapshot) return;
+    const throwIfAborted = (): void => {
+      if (meter.turn) throw new Error(`Snapshot aborted: activity "${meter.turn.activity}" is in progress`);
+      if (db.damagedKeys.length) throw new Error(`Snapshot aborted: damaged keys ${db.damagedKeys.join(', ')}`);
     };
+    dispatch(statusChanged({ isSavingSnapshot: true }));
     try {
-      giveWay();
-      const data = await db.readAll(giveWay);
-      giveWay();
+      throwIfAborted();
+      const data = await db.readAll(throwIfAborted);
+      throwIfAborted();
       const slot = snapshotMark?.slot === 0 ? 1 : 0;
-      await services.files.writeSnapshot(slot, writeBackup(data, now));
+      await services.files.writeSnapshot(slot, writeBackup(data, now), throwIfAborted);
       dispatch(recordsChanged(db.commit(tx => tx.set('snapshotMark', { day, slot }))));
     } catch {
-      // The other file still stands, and the next quiet moment tries again.
+      // The other slot is intact and `snapshotMark` is unchanged, so the next call retries this slot.
+    } finally {
+      dispatch(statusChanged({ isSavingSnapshot: false }));
     }
   };
 
