@@ -1,10 +1,13 @@
 import { useContext, useRef, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { useLook } from '../theme/Look';
 import { grouped } from '../wording/formats';
 import { TouchContext } from './TouchWatch';
 import { Txt, useTextStyle } from './Txt';
 import { useAnnouncement } from './useAnnouncement';
+
+/** Android ignores `numbers-and-punctuation` and would open the kana keyboard. */
+export const DATE_TIME_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 type InputProps = Omit<TextInputProps, 'value' | 'maxLength'> & { ref?: Ref<TextInput> };
 

@@ -8,7 +8,7 @@ export { CosmosMark } from './CosmosMark';
 export { DecisionHost, useAsk } from './Decisions';
 export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
-export { Field } from './Field';
+export { DATE_TIME_KEYBOARD_TYPE, Field } from './Field';
 export { Figures } from './Figures';
 export { FormField } from './FormField';
 export { Gauge } from './Gauge';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chips, Field } from '../../../components';
+import { Chips, DATE_TIME_KEYBOARD_TYPE, Field } from '../../../components';
 import type { Day } from '../../../data/records';
 import { useToday } from '../../../store/hooks';
 import { nextExamDay, partsOf } from '../../../study/days';
@@ -34,9 +34,9 @@ export function ExamDateField<Typed extends FieldValues, Read>({
         key={fillings}
         ref={field.ref}
         label={label}
-        placeholder="年/月/日"
+        placeholder="年/月/日（数字8桁も可）"
         hint="本試験は例年、11月の第2日曜日です。"
-        keyboardType="numbers-and-punctuation"
+        keyboardType={DATE_TIME_KEYBOARD_TYPE}
         defaultValue={field.value}
         error={fieldState.error?.message}
         onChangeText={field.onChange}

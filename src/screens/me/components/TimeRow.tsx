@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { ActionButton, FormField, Row, Sheet } from '../../../components';
+import { ActionButton, DATE_TIME_KEYBOARD_TYPE, FormField, Row, Sheet } from '../../../components';
 import { useSetting } from '../../../hooks/useSetting';
 import { typedTime } from '../../../study/typedInput';
 import { clockTime } from '../../../wording/formats';
@@ -27,8 +27,8 @@ function TimeSheet({ title, setting, onClose }: Props & { onClose: () => void })
         control={control}
         name="time"
         label="時刻（24時間制）"
-        hint="例：7:30、21:00"
-        keyboardType="numbers-and-punctuation"
+        hint="例：7:30、21:00（730、2100も可）"
+        keyboardType={DATE_TIME_KEYBOARD_TYPE}
         selectTextOnFocus
         onSubmitEditing={() => save()}
       />
