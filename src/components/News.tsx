@@ -19,9 +19,10 @@ const NewsContext = createContext<(text: string) => void>(() => {});
 /** Shows passing news in a toast. */
 export const useNews = (): ((text: string) => void) => useContext(NewsContext);
 
+/** Renders the toast under the top bar, where the keyboard cannot cover it. */
 export function NewsHost({ children }: PropsWithChildren): ReactElement {
   const [news, setNews] = useState<{ text: string }>();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const tell = useCallback((text: string): void => setNews({ text }), []);
   useAnnouncement(news?.text);
   useEffect(() => {
@@ -34,7 +35,7 @@ export function NewsHost({ children }: PropsWithChildren): ReactElement {
     <NewsContext value={tell}>
       {children}
       {news && (
-        <View className="pointer-events-none absolute inset-x-gutter mb-24 items-center" style={{ bottom }}>
+        <View className="pointer-events-none absolute inset-x-gutter mt-16 items-center" style={{ top }}>
           <Txt role="status" tone="paper" className="overflow-hidden rounded-button bg-ink px-4 py-3">
             {news.text}
           </Txt>
