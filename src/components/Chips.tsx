@@ -27,6 +27,8 @@ interface Props<T> {
   onChange: (value: T[]) => void;
   /** Whether a first chip, すべて, stands for choosing none. */
   withAll?: boolean;
+  /** Set inside a horizontal ScrollView, where a rounding error in Yoga can otherwise wrap the last chip. */
+  singleLine?: boolean;
 }
 
 /** Any number out of several. */
@@ -37,9 +39,10 @@ export function Chips<T extends string | number>({
   value,
   onChange,
   withAll = true,
+  singleLine,
 }: Props<T>): ReactElement {
   return (
-    <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View role="group" aria-label={label} className={`flex-row gap-2 ${singleLine ? 'flex-nowrap' : 'flex-wrap'}`}>
       {withAll && <Chip label="すべて" checked={value.length === 0} onPress={() => onChange([])} />}
       {options.map(option => (
         <Chip

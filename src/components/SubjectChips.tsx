@@ -6,6 +6,7 @@ import { Chips } from './Chips';
 export interface SubjectChipsProps {
   value: readonly Subject[];
   onChange: (subjects: Subject[]) => void;
+  singleLine?: boolean;
 }
 
 export function SubjectChips(props: SubjectChipsProps): ReactElement {

@@ -17,7 +17,7 @@ export function SubjectFilter(props: SubjectChipsProps): ReactElement {
       className="-mx-gutter"
       contentContainerClassName="px-gutter py-3"
     >
-      <SubjectChips {...props} />
+      <SubjectChips singleLine {...props} />
     </ScrollView>
   );
 }
