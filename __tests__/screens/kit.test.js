@@ -1,6 +1,8 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
-import { DecisionHost, Field, Sheet, useAsk } from '../../src/components';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { DecisionHost, Field, Note, Sheet, Tappable, useAsk } from '../../src/components';
 import { LookProvider } from '../../src/theme/Look';
 
 jest.useFakeTimers();
@@ -37,4 +39,46 @@ test("a decision waits until a screen's own sheet has closed", () => {
   expect(screen.queryByText('保存できませんでした')).toBeNull();
   screen.rerender(<Screen />);
   expect(screen.getByText('保存できませんでした')).toBeOnTheScreen();
+});
+
+/** Renders each element in a tab, with the first tab focused, and returns the navigation container's ref. */
+function renderTabs(firstElement, secondElement) {
+  const Tab = createBottomTabNavigator();
+  const navigationRef = createNavigationContainerRef();
+  render(
+    <NavigationContainer ref={navigationRef}>
+      <Tab.Navigator screenOptions={{ lazy: false }}>
+        <Tab.Screen name="First">{() => firstElement}</Tab.Screen>
+        <Tab.Screen name="Second">{() => secondElement}</Tab.Screen>
+      </Tab.Navigator>
+    </NavigationContainer>,
+  );
+  return navigationRef;
+}
+
+test('a sheet closes when its screen loses focus', () => {
+  const onClose = jest.fn();
+  const navigationRef = renderTabs(<Sheet title="年度" onClose={onClose} />, null);
+  act(() => navigationRef.navigate('Second'));
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('only the focused screen announces its note', () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  renderTabs(<Note text="focused" />, <Note text="unfocused" />);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['focused']]);
+});
+
+describe('a checked radio control', () => {
+  test('is a selected button on iOS', () => {
+    render(<Tappable role="radio" aria-checked />);
+    expect(screen.getByRole('button')).toBeSelected();
+  });
+
+  test('keeps its role and state on Android', () => {
+    const replacedPlatform = jest.replaceProperty(Platform, 'OS', 'android');
+    render(<Tappable role="radio" aria-checked />);
+    replacedPlatform.restore();
+    expect(screen.getByRole('radio')).toBeChecked();
+  });
 });

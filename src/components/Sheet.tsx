@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +20,9 @@ export function Sheet({ title, onClose, actions, children }: Props): ReactElemen
     count(1);
     return () => count(-1);
   }, [count]);
+  // Android dismisses a blurred screen's Modal without `onRequestClose`, which would leave the sheet counted as open.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <ColorScope>

@@ -1,9 +1,12 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak `text` whenever it changes. Live regions would not do: iOS has none. */
+/** Announces `text` to a screen reader when it changes, unless the screen is unfocused. iOS has no live regions. */
 export function useAnnouncement(text: string | undefined): void {
+  const navigation = useContext(NavigationContext);
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    const isFocused = navigation?.isFocused() ?? true;
+    if (text && isFocused) AccessibilityInfo.announceForAccessibility(text);
+  }, [navigation, text]);
 }
