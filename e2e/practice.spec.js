@@ -104,6 +104,16 @@ test.describe('with auto-advance on', () => {
     await learner.sees('2 / 5問');
   });
 
+  test('the button ignores a tap just after the advance', async ({ learner, page }) => {
+    await learner.meet(
+      pick,
+      questions.find(question => question.format === 'written'),
+    );
+    await submitAndFreeze(learner, true);
+    await page.clock.runFor(1600);
+    await expect(learner.control('button', '書かずに解答例を見る')).toBeDisabled();
+  });
+
   for (const [name, isCorrect, interrupt] of [
     ['a wrong answer', false, () => {}],
     ['a touch', true, learner => learner.part('verdict').click()],

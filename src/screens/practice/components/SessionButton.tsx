@@ -47,7 +47,8 @@ export const SessionButton = memo(
 
     return (
       <Footer>
-        <ActionButton {...action()} />
+        {/* Remounting restarts the tap debounce, so a tap just after auto-advance does not act on the new question. */}
+        <ActionButton key={open.index} {...action()} />
       </Footer>
     );
   },
