@@ -192,3 +192,12 @@ test('an answer that cannot be saved is told, and can be submitted again', async
   await learner.tap('解答する');
   expect(await learner.rows('attempts')).toMatchObject([{ correct: true }]);
 });
+
+test('the Paywall drops its quota message at midnight', async ({ learner, page }) => {
+  await learner.open('quota-spent');
+  await learner.tab('演習');
+  await learner.tap('演習を始める');
+  await learner.sees('今日の無料分20問を解き終えました');
+  await page.clock.fastForward('14:01:00');
+  await learner.sees('解きたいだけ、解けるように');
+});
