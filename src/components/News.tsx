@@ -7,7 +7,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Txt } from './Txt';
 import { useAnnouncement } from './useAnnouncement';
@@ -19,10 +19,11 @@ const NewsContext = createContext<(text: string) => void>(() => {});
 /** Shows passing news in a toast. */
 export const useNews = (): ((text: string) => void) => useContext(NewsContext);
 
-/** Renders the toast under the top bar, where the keyboard cannot cover it. */
+/** Renders the toast above the footer, or under the top bar if the keyboard would cover it. */
 export function NewsHost({ children }: PropsWithChildren): ReactElement {
   const [news, setNews] = useState<{ text: string }>();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const position = Keyboard.isVisible() ? { top } : { bottom };
   const tell = useCallback((text: string): void => setNews({ text }), []);
   useAnnouncement(news?.text);
   useEffect(() => {
@@ -35,7 +36,7 @@ export function NewsHost({ children }: PropsWithChildren): ReactElement {
     <NewsContext value={tell}>
       {children}
       {news && (
-        <View className="pointer-events-none absolute inset-x-gutter mt-16 items-center" style={{ top }}>
+        <View className="pointer-events-none absolute inset-x-gutter mb-24 mt-16 items-center" style={position}>
           <Txt role="status" tone="paper" className="overflow-hidden rounded-button bg-ink px-4 py-3">
             {news.text}
           </Txt>
