@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useContext, type PropsWithChildren, type ReactElement, type Ref } from 'react';
+import { useContext, useLayoutEffect, useRef, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { spaces } from '../theme/tokens';
 import { TouchContext } from './TouchWatch';
@@ -29,10 +29,20 @@ export function Body(props: Props): ReactElement {
   );
 }
 
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** The list scrolls to the top whenever this changes. */
+  scrollResetKey?: string;
+}
+
 /** A body that is a long list. Rows are reused, so they must keep no state of their own. */
-export function ListBody<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
+export function ListBody<Item>({ scrollResetKey, ...props }: ListProps<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => {
+    if (scrollResetKey !== undefined) list.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
   return (
     <FlashList
+      ref={list}
       tabIndex={0}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       overrideProps={SCREENFUL_AT_ONCE}

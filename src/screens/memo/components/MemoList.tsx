@@ -30,6 +30,7 @@ export const MemoList = memo(({ memos, getSearchIndex, query }: Props): ReactEle
   return (
     <ListBody
       data={words.length ? memos.filter((_, index) => holdsAll(getSearchIndex()[index], words)) : memos}
+      scrollResetKey={query}
       keyExtractor={({ id }) => String(id)}
       ListHeaderComponent={<DraftRows />}
       ListEmptyComponent={emptyState}

@@ -17,6 +17,7 @@ export const SearchResults = memo(({ query: typed }: { query: string }): ReactEl
   return (
     <ListBody
       data={query === typed ? found : searchUnits(unitIndex(), words)}
+      scrollResetKey={query}
       keyExtractor={hit => hit.unit.id}
       ListEmptyComponent={
         <EmptyState
