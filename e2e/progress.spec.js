@@ -34,6 +34,8 @@ test('idle time counts for two minutes, scrolling is a touch, and time outside t
   await learner.onboard();
   await learner.tab('テキスト');
   await learner.tap(/^基礎法学/);
+  // The first section is too short to scroll.
+  await learner.tap(/^次の節/);
   await page.clock.fastForward('10:00');
   await page.mouse.move(200, 400);
   const scrolled = page.evaluate(

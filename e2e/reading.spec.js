@@ -89,3 +89,45 @@ test('the outline jumps to a heading, and the reader keeps its place behind anot
   await learner.writeMemo('ここまで読んだ');
   await expect(learner.control('heading', heading)).toBeInViewport();
 });
+
+test('the next-section button visits every section of a unit in order', async ({ learner }) => {
+  const [{ title, body }] = units;
+  await learner.tab('テキスト');
+  await learner.tap(new RegExp(`^${title}`));
+  for (const heading of body.match(/(?<=^## ).+/gm).slice(1)) {
+    await learner.tap(`次の節：${heading}`);
+    await expect(learner.control('heading', heading).first()).toBeInViewport();
+  }
+  await learner.sees('この単元はここまでです');
+});
+
+test('the previous-section button returns to the start of the previous section', async ({ learner }) => {
+  const [{ title, body }] = units;
+  const [firstHeading] = body.match(/(?<=^## ).+/m);
+  await learner.tab('テキスト');
+  await learner.tap(new RegExp(`^${title}`));
+  await learner.tap(/^次の節/);
+  await learner.tap('前の節へ');
+  await expect(learner.control('heading', firstHeading)).toBeInViewport();
+});
+
+for (const query of ['転貸', '戸籍法57条', '母が再婚していない']) {
+  test(`the reader opens with the first match of ${query} in the viewport`, async ({ learner }) => {
+    await learner.tab('テキスト');
+    await learner.type('テキストを検索', query);
+    await learner.tap(/か所$/);
+    await expect(learner.control('button', /^関連問題/)).toBeEnabled();
+    await expect(learner.part('highlight').first()).toBeInViewport();
+  });
+}
+
+test('a new query scrolls the search results to the top', async ({ learner, page }) => {
+  await learner.tab('テキスト');
+  await learner.type('テキストを検索', '取消');
+  const firstResult = learner.control('button', /^取消訴訟/);
+  await firstResult.hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(firstResult).not.toBeInViewport();
+  await learner.type('テキストを検索', '時効');
+  await expect(learner.control('button', /^代理・時効/)).toBeInViewport();
+});

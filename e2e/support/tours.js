@@ -126,10 +126,14 @@ const TOURS = {
       await stop('mistakes');
       await learner.tab('テキスト');
       await stop('textbook');
+      await visit(learner, stop, 'unit-start', /^基礎法学/);
       await learner.type('テキストを検索', '聴聞');
       await stop('search');
       await learner.tap(/^行政手続法/);
       await stop('unit');
+      await learner.tap(/^次の節/);
+      await learner.text('前の節へ').scrollIntoViewIfNeeded();
+      await stop('section-end');
       await learner.tap('目次');
       await stop('outline');
       await learner.tap('閉じる');

@@ -1,7 +1,8 @@
 /** Finds the units that hold a query, and the place in each where the reader should open. */
+import type { CitationFinder } from '../data/citations';
 import type { Unit } from '../data/content';
 import { inlinesOf, parseEmphasis, parseMarkdown, type Block } from '../data/markdown';
-import { fold, holdsAll } from './search';
+import { fold, holdsAll, wordsOf } from './search';
 
 export interface IndexedUnit {
   unit: Unit;
@@ -42,9 +43,17 @@ const plainTextOf = (block: Block): string =>
 export const matchedText = ({ unit, line }: UnitHit): string =>
   parseMarkdown(unit.body.split('\n')[line]).map(plainTextOf).join('');
 
-/** The first block that holds the first word, or -1. */
-export const firstMatchIn = (blocks: readonly Block[], words: readonly string[]): number =>
-  words.length ? blocks.findIndex(block => fold(plainTextOf(block)).includes(words[0])) : -1;
+/**
+ * Returns the index of the first block that cites exactly `query`, else of the first that contains its first word,
+ * else 0. The citation takes priority because 民法32条 is also a prefix of 民法32条の2.
+ */
+export function findTargetBlockIndex(blocks: readonly Block[], query: string, findCitations: CitationFinder): number {
+  const [firstWord] = wordsOf(query);
+  if (!firstWord) return 0;
+  const matches = blocks.filter(block => fold(plainTextOf(block)).includes(firstWord));
+  const citingBlock = matches.find(block => findCitations(plainTextOf(block)).some(({ key }) => key === query));
+  return Math.max(0, blocks.indexOf(citingBlock ?? matches[0]));
+}
 
 const FULL_NAMES: Record<string, string> = {
   行手法: '行政手続法',

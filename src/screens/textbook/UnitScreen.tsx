@@ -1,68 +1,69 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement } from 'react';
-import { Deferred, GlyphButton, ListBody, Page, TopBar } from '../../components';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Gauge, GlyphButton, Page, TopBar } from '../../components';
 import { bank } from '../../data/bank';
-import { parseMarkdown, type Block } from '../../data/markdown';
+import { parseMarkdown } from '../../data/markdown';
+import { splitIntoSections } from '../../data/sections';
 import { useStudyTime } from '../../hooks/useStudyTime';
 import type { StackProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffered } from '../../store/selectors/access';
 import { wordsOf } from '../../study/search';
-import { firstMatchIn } from '../../study/unitSearch';
+import { findTargetBlockIndex } from '../../study/unitSearch';
 import { SourceMemos } from '../memo/components/SourceMemos';
 import { PractiseThese } from '../question/PractiseThese';
-import { groupBlocks } from './blockGroups';
-import { BlockView } from './components/BlockView';
 import { Outline } from './components/Outline';
+import { SectionPager } from './components/SectionPager';
+import { SectionView } from './components/SectionView';
 
+/** Shows one section of a unit at a time, starting at the first match of `query`. */
 export function UnitScreen({ navigation, route }: StackProps<'Unit'>): ReactElement {
   const { unitId, query = '' } = route.params;
   const { title = '', body = '', questionIds = [] } = bank.units.find(unitId) ?? {};
   const blocks = useMemo(() => parseMarkdown(body), [body]);
+  const sections = useMemo(() => splitIntoSections(blocks), [blocks]);
   const words = useMemo(() => wordsOf(query), [query]);
-  const matchIndex = useMemo(() => firstMatchIn(blocks, words), [blocks, words]);
-  const groups = useMemo(() => {
-    const scrollTargets = blocks.filter((block, index) => block.kind === 'heading' || index === matchIndex);
-    return groupBlocks(blocks, new Set(scrollTargets));
-  }, [blocks, matchIndex]);
-  const getGroupIndex = (blockIndex: number): number => groups.findIndex(group => group.includes(blocks[blockIndex]));
-  const related = questionIds.filter(useAppSelector(selectIsOffered));
-  const list = useRef<FlashListRef<Block[]>>(null);
+  const relatedIds = questionIds.filter(useAppSelector(selectIsOffered));
   useStudyTime('reading');
+
+  const [targetIndex, setTargetIndex] = useState(() => findTargetBlockIndex(blocks, query, bank.citationFinder()));
+  // Keys SectionView, so that selecting the current target again still scrolls to it.
+  const [jumpCount, setJumpCount] = useState(0);
+  const jumpToBlock = (blockIndex: number): void => {
+    setTargetIndex(blockIndex);
+    setJumpCount(jumpCount + 1);
+  };
+  const sectionIndex = sections.findIndex(section => section.blocks.includes(blocks[targetIndex]));
+  const currentSection = sections.at(sectionIndex);
+
   return (
     <Page>
       <TopBar title={title}>
-        <Outline
-          blocks={blocks}
-          onGo={blockIndex => list.current?.scrollToIndex({ index: getGroupIndex(blockIndex), animated: false })}
-        />
+        <Outline blocks={blocks} onGo={jumpToBlock} />
         <GlyphButton
           glyph="memo"
           label="この単元のメモを書く"
           onPress={() => navigation.navigate('MemoEditor', { sourceType: 'unit', sourceId: unitId })}
         />
       </TopBar>
-      <ListBody
-        ref={list}
-        data={groups}
-        keyExtractor={(_, index) => String(index)}
-        // Blocks above a match are measured only when they are scrolled to, and must not push the text about.
-        maintainVisibleContentPosition={{ disabled: false }}
-        initialScrollIndex={matchIndex > 0 ? getGroupIndex(matchIndex) : undefined}
-        renderItem={({ item: group }) => (
-          <>
-            {group.map((block, index) => (
-              <BlockView key={index} block={block} words={words} />
-            ))}
-          </>
-        )}
-        ListFooterComponent={
-          <Deferred>
+      {currentSection && (
+        <>
+          <Gauge label="単元の進み具合" share={(sectionIndex + 1) / sections.length} />
+          <SectionView
+            key={jumpCount}
+            blocks={currentSection.blocks}
+            targetIndex={targetIndex - currentSection.startIndex}
+            words={words}
+          >
+            <SectionPager
+              sections={sections}
+              currentIndex={sectionIndex}
+              onSelect={section => jumpToBlock(section.startIndex)}
+            />
             <SourceMemos sourceType="unit" sourceId={unitId} />
-          </Deferred>
-        }
-      />
-      <PractiseThese questionIds={related} label={`関連問題を解く（全${related.length}問）`} />
+          </SectionView>
+        </>
+      )}
+      <PractiseThese questionIds={relatedIds} label={`関連問題を解く（全${relatedIds.length}問）`} />
     </Page>
   );
 }
