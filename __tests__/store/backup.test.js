@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { exportBackup, pickBackup, restore } from '../../src/store/actions/backup';
 import { admitToMock } from '../../src/store/actions/mock';
 import { buy } from '../../src/store/actions/premium';
-import { readBackup } from '../../src/store/backup/format';
+import { readBackup, writeBackup } from '../../src/store/backup/format';
 import { selectAllowance, selectPremium } from '../../src/store/selectors/access';
 import { selectPlanRows } from '../../src/store/selectors/plan';
 import { selectBookmarkedIds } from '../../src/store/selectors/practice';
@@ -12,6 +12,9 @@ import { selectPracticeStep, selectQuickStep } from '../../src/store/selectors/s
 import { explainRefusal } from '../../src/screens/backup/messages';
 import { busyLearner } from '../support/busyLearner';
 import { afterRestart, newLearner, offered } from '../support/phone';
+
+/** 行政 in Shift_JIS. */
+const SHIFT_JIS_BYTES = Buffer.from([0x8d, 0x73, 0x90, 0xad]);
 
 let original;
 let text;
@@ -67,6 +70,7 @@ test('a backup holds no entitlement or quota, and an edited one changes neither'
 test.each([
   ['is empty', () => ' ', 'ファイルが空'],
   ['is not JSON', () => '問題,正解\n1,3', 'JSON形式として読めません'],
+  ['is not UTF-8', () => edited(file => (file.memos[0].text = SHIFT_JIS_BYTES.toString('utf8'))), '文字コード'],
   ['is cut short', () => text.slice(0, -40), '途中で切れて'],
   ["is another app's", () => '{"version":1,"cards":[]}', 'アキザクラのバックアップではありません'],
   ['is a list', () => '[]', 'アキザクラのバックアップではありません'],
@@ -79,6 +83,13 @@ test.each([
   ['has a session past its last question', () => edited(file => (file.practice.index = 1)), '「中断している演習」'],
 ])('a file that %s is refused with its cause', async (_name, make, cause) => {
   expect(await readBackup(make()).catch(explainRefusal)).toContain(cause);
+});
+
+test('a memo that contains U+FFFD survives a backup', async () => {
+  const { data } = await readBackup(text);
+  const memos = [{ ...data.memos[0], text: 'a\uFFFDb' }];
+  const restored = await readBackup(writeBackup({ ...data, memos }, original.phone.now));
+  expect(restored.data.memos).toEqual(memos);
 });
 
 test('records of a question that has left the bank are kept, and not shown', async () => {

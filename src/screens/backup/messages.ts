@@ -29,6 +29,7 @@ const PART_NAMES: Record<BackupPart, string> = {
 const CAUSES: Record<Exclude<Refusal, 'badValue'>, string> = {
   tooLarge: 'ファイルが大きすぎます（上限は128MBです）。',
   empty: 'ファイルが空です。',
+  notUtf8: '文字コードがUTF-8ではないため、読めない文字があります。UTF-8で保存し直してください。',
   notJson: 'バックアップファイルではありません（JSON形式として読めません）。',
   cutShort: 'ファイルが途中で切れているか、壊れています。',
   otherApp: 'アキザクラのバックアップではありません。',

@@ -15,7 +15,8 @@ export interface Backup {
   data: OwnData;
 }
 
-export type Refusal = 'tooLarge' | 'empty' | 'notJson' | 'cutShort' | 'otherApp' | 'newerVersion' | 'badValue';
+export type Refusal =
+  'tooLarge' | 'empty' | 'notUtf8' | 'notJson' | 'cutShort' | 'otherApp' | 'newerVersion' | 'badValue';
 export type BackupPart = keyof OwnData | 'version' | 'exportedAt';
 
 export class BackupError extends Error {
@@ -29,13 +30,20 @@ export class BackupError extends Error {
   }
 }
 
+/** A decoder emits this for invalid UTF-8. `writeBackup` escapes it, so a raw one means that text was lost. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 export const writeBackup = (data: OwnData, now: number): string =>
-  JSON.stringify({ app: APP, version: FORMAT_VERSION, exportedAt: new Date(now).toISOString(), ...data });
+  JSON.stringify({ app: APP, version: FORMAT_VERSION, exportedAt: new Date(now).toISOString(), ...data }).replaceAll(
+    REPLACEMENT_CHARACTER,
+    '\\ufffd',
+  );
 
 function parseFile(text: string): Record<string, unknown> {
   // `trim` takes a byte order mark too.
   const json = text.trim();
   if (!json) throw new BackupError('empty');
+  if (json.startsWith('{') && json.includes(REPLACEMENT_CHARACTER)) throw new BackupError('notUtf8');
   let file: unknown;
   try {
     file = JSON.parse(json);
