@@ -201,3 +201,14 @@ test('the Paywall drops its quota message at midnight', async ({ learner, page }
   await page.clock.fastForward('14:01:00');
   await learner.sees('解きたいだけ、解けるように');
 });
+
+test('after only the settings are lost, onboarding does not offer the older snapshot', async ({ learner, page }) => {
+  await learner.open('studying');
+  await page.clock.runFor(3000);
+  await expect.poll(() => learner.record('snapshotMark')).not.toBeNull();
+  await learner.overwrite('settings', '{');
+  await learner.tap(/^読み込めたデータで続ける/);
+  await learner.sees('アキザクラへようこそ');
+  await expect(learner.control('button', '学習を始める')).toBeEnabled();
+  await expect(learner.control('button', '自動保存から復元')).toHaveCount(0);
+});

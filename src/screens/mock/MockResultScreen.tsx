@@ -24,11 +24,11 @@ export function MockResultScreen({ navigation, route }: StackProps<'MockResult'>
   const score = scoreMock(items);
   const grade = (): void => navigation.navigate('MockGrading', { sessionId });
 
-  const rows = items.map((item, index) => ({
-    item,
-    number: index + 1,
-    correct: item.attemptId === undefined ? undefined : attempts.find(item.attemptId)?.correct,
-  }));
+  const rows = items.map((item, index) => {
+    const attempt = item.attemptId === undefined ? undefined : attempts.find(item.attemptId);
+    // After a damaged chunk of attempts is dropped, later sessions reuse its ids.
+    return { item, number: index + 1, correct: attempt?.sessionId === sessionId ? attempt.correct : undefined };
+  });
   const shown = rows.filter(
     ({ item, correct }) => ({ wrong: correct === false, blank: item.given === undefined, all: true })[view],
   );
