@@ -279,6 +279,8 @@ test('quick mode reveals the note, goes on by swipe or button, survives a kill, 
   page,
 }) => {
   const swipe = async () => {
+    // After a swipe the card animates back, and until then the start point lies outside it.
+    await expect.poll(async () => (await learner.part('statement').boundingBox()).x).toBe(16);
     await page.mouse.move(380, 70);
     await page.mouse.down();
     await page.mouse.move(120, 72, { steps: 10 });
@@ -315,4 +317,13 @@ test('the next question is mounted but hidden while the explanation is shown', a
   await learner.sees('考え方');
   await expect(nextOptions).toBeAttached();
   await expect(nextOptions).toBeHidden();
+});
+
+test('a quick round with no answers is redrawn when quick mode is reopened', async ({ learner }) => {
+  await learner.onboard();
+  await learner.tap(/^一問一答/);
+  const { startedAt } = await learner.record('quick');
+  await learner.goToDay(1);
+  await learner.tap(/^一問一答/);
+  expect((await learner.record('quick')).startedAt).toBeGreaterThan(startedAt);
 });
