@@ -131,3 +131,14 @@ test('a new query scrolls the search results to the top', async ({ learner, page
   await learner.type('テキストを検索', '時効');
   await expect(learner.control('button', /^代理・時効/)).toBeInViewport();
 });
+
+test('a link ignores a tap just after its section opens', async ({ learner, page }) => {
+  await learner.tab('テキスト');
+  await learner.tap(/^精神的自由/);
+  await expect(learner.control('button', /^次の節/)).toBeEnabled();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await learner.tap(/^次の節/);
+  await page.getByRole('link').first().click({ force: true });
+  await page.clock.resume();
+  await expect(learner.control('button', '前の節へ')).toBeEnabled();
+});

@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { bank } from '../../src/data/bank';
 import { inlinesOf, parseEmphasis, parseMarkdown } from '../../src/data/markdown';
 import { findRanges, fold, snippetOf, wordsOf } from '../../src/study/search';
-import { findTargetBlockIndex, indexUnits, matchedText, respelt, searchUnits } from '../../src/study/unitSearch';
+import {
+  countMatches,
+  findTargetBlockIndex,
+  indexUnits,
+  matchedText,
+  respelt,
+  searchUnits,
+} from '../../src/study/unitSearch';
 import { awkwardText } from '../support/awkwardText';
 
 const marked = (text, query) => findRanges(text, wordsOf(query)).map(({ start, end }) => text.slice(start, end));
@@ -65,6 +72,14 @@ const getBlockText = block =>
 test('an article opens at its own citation, not at an earlier branch article', () => {
   const blocks = parseMarkdown('同時死亡（民法32条の2）\n取消し（民法32条1項）');
   expect(findTargetBlockIndex(blocks, '民法32条', bank.citationFinder())).toBe(1);
+});
+
+test('a query of two words opens at the first block that contains both', () => {
+  expect(findTargetBlockIndex(parseMarkdown('時効\n援用\n時効の援用'), '時効 援用', bank.citationFinder())).toBe(2);
+});
+
+test('matches are counted across paragraphs and table cells', () => {
+  expect(countMatches(parseMarkdown('**時効**と時効\n| 時効 | 代理 |'), wordsOf('時効'))).toBe(3);
 });
 
 test('a query that no block contains opens at the first block', () => {

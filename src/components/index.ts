@@ -25,6 +25,7 @@ export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { SubjectChips, type SubjectChipsProps } from './SubjectChips';
 export { SwitchRow } from './SwitchRow';
+export { TapGuard } from './TapGuard';
 export { Tappable } from './Tappable';
 export { TabTitle, TopBar } from './TopBar';
 export { TouchWatch } from './TouchWatch';

@@ -2,7 +2,8 @@
 import type { CitationFinder } from '../data/citations';
 import type { Unit } from '../data/content';
 import { inlinesOf, parseEmphasis, parseMarkdown, type Block } from '../data/markdown';
-import { fold, holdsAll, wordsOf } from './search';
+import { sumOf } from './lists';
+import { findRanges, fold, holdsAll, wordsOf } from './search';
 
 export interface IndexedUnit {
   unit: Unit;
@@ -44,16 +45,21 @@ export const matchedText = ({ unit, line }: UnitHit): string =>
   parseMarkdown(unit.body.split('\n')[line]).map(plainTextOf).join('');
 
 /**
- * Returns the index of the first block that cites exactly `query`, else of the first that contains its first word,
- * else 0. The citation takes priority because 民法32条 is also a prefix of 民法32条の2.
+ * Returns the index of the first block that cites exactly `query`, else of the first that contains all of its words,
+ * else of the first that contains its first word, else 0. The citation takes priority
+ * because 民法32条 is also a prefix of 民法32条の2.
  */
 export function findTargetBlockIndex(blocks: readonly Block[], query: string, findCitations: CitationFinder): number {
-  const [firstWord] = wordsOf(query);
-  if (!firstWord) return 0;
-  const matches = blocks.filter(block => fold(plainTextOf(block)).includes(firstWord));
+  const words = wordsOf(query);
+  if (words.length === 0) return 0;
+  const matches = blocks.filter(block => fold(plainTextOf(block)).includes(words[0]));
   const citingBlock = matches.find(block => findCitations(plainTextOf(block)).some(({ key }) => key === query));
-  return Math.max(0, blocks.indexOf(citingBlock ?? matches[0]));
+  const blockWithAllWords = matches.find(block => holdsAll(fold(plainTextOf(block)), words));
+  return Math.max(0, blocks.indexOf(citingBlock ?? blockWithAllWords ?? matches[0]));
 }
+
+export const countMatches = (blocks: readonly Block[], words: readonly string[]): number =>
+  words.length ? sumOf(blocks, block => findRanges(plainTextOf(block), words).length) : 0;
 
 const FULL_NAMES: Record<string, string> = {
   行手法: '行政手続法',

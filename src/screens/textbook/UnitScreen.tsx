@@ -38,7 +38,7 @@ export function UnitScreen({ navigation, route }: StackProps<'Unit'>): ReactElem
   return (
     <Page>
       <TopBar title={title}>
-        <Outline blocks={blocks} onGo={jumpToBlock} />
+        <Outline sections={sections} currentIndex={sectionIndex} words={words} onSelect={jumpToBlock} />
         <GlyphButton
           glyph="memo"
           label="この単元のメモを書く"

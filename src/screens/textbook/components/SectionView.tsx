@@ -1,6 +1,6 @@
 import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
-import { Body, Deferred } from '../../../components';
+import { Body, Deferred, TapGuard } from '../../../components';
 import type { Block } from '../../../data/markdown';
 import { BlockView } from './BlockView';
 
@@ -31,12 +31,14 @@ export function SectionView({ blocks, targetIndex, words, children }: Props): Re
   const deferredIndex = targetIndex + INITIAL_BLOCK_COUNT;
   return (
     <Body ref={scrollView}>
-      {targetIndex > 0 && <View onLayout={scrollToTarget}>{blockViews.slice(0, targetIndex)}</View>}
-      {blockViews.slice(targetIndex, deferredIndex)}
-      <Deferred>
-        {blockViews.slice(deferredIndex)}
-        {children}
-      </Deferred>
+      <TapGuard>
+        {targetIndex > 0 && <View onLayout={scrollToTarget}>{blockViews.slice(0, targetIndex)}</View>}
+        {blockViews.slice(targetIndex, deferredIndex)}
+        <Deferred>
+          {blockViews.slice(deferredIndex)}
+          {children}
+        </Deferred>
+      </TapGuard>
     </Body>
   );
 }
