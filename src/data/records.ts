@@ -104,10 +104,18 @@ const started = { id: Serial, questionIds: ContentIds, startedAt: Instant, secon
 const pointsAtQuestion = (open: { index: number; questionIds: string[] }): boolean =>
   open.index < open.questionIds.length;
 
+/** The list that a session takes its questions from, where a later session can continue with the rest. */
+const QuestionQueue = v.variant('type', [
+  v.object({ type: v.literal('due'), subject: v.optional(Subject) }),
+  v.object({ type: v.literal('finalCheck') }),
+  v.object({ type: v.literal('plan'), date: Day }),
+]);
+
 /** A finished session. One under way is an `OpenPractice`, `OpenQuick` or `OpenMock`. */
 export const Session = v.object({
   ...started,
   kind: v.picklist(['practice', 'quick', 'review', 'mock']),
+  queue: v.optional(QuestionQueue),
   attemptIds: v.array(Serial),
   endedAt: Instant,
 });
@@ -116,6 +124,7 @@ export const OpenPractice = v.pipe(
   v.object({
     ...started,
     kind: v.picklist(['practice', 'review']),
+    queue: v.optional(QuestionQueue),
     attemptIds: v.array(Serial),
     index: whole(0),
     seed: v.optional(Serial),
@@ -225,7 +234,7 @@ export const Plan = v.object({ examDate: Day, weekdays: v.array(whole(0, 6)) });
 export const PlanDay = v.object({
   date: Day,
   entries: v.array(v.object({ subject: Subject, questionIds: ContentIds, unitIds: v.array(ContentId) })),
-  /** On the day that a plan is made: that day's `fresh` so far, which does not count toward it. */
+  /** The part of that day's `fresh` that does not count: answered before the plan was made, or for another day. */
   freshBefore: v.optional(CountsBySubject),
   /** Fixed for past days at a replan, which hands their unanswered questions to later days. */
   done: v.optional(v.boolean()),
@@ -262,6 +271,7 @@ export type SelfGrade = v.InferOutput<typeof SelfGrade>;
 export type Draft = v.InferOutput<typeof Draft>;
 export type Attempt = v.InferOutput<typeof Attempt>;
 export type Session = v.InferOutput<typeof Session>;
+export type QuestionQueue = v.InferOutput<typeof QuestionQueue>;
 export type OpenPractice = v.InferOutput<typeof OpenPractice>;
 export type OpenQuick = v.InferOutput<typeof OpenQuick>;
 export type OpenMock = v.InferOutput<typeof OpenMock>;

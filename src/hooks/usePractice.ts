@@ -1,12 +1,14 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useAsk } from '../components';
 import type { Question, Subject } from '../data/content';
+import type { QuestionQueue } from '../data/records';
 import { readClock } from '../store/actions/clock';
 import { startPractice, type PracticeRequest } from '../store/actions/practice';
 import { newSeed } from '../store/actions/sessions';
 import { useAppStore } from '../store/hooks';
 import { selectOffered } from '../store/selectors/access';
 import { selectUnanswered } from '../store/selectors/practice';
+import { selectQueueIds } from '../store/selectors/queues';
 import { selectPracticeLocked, selectPracticeStep } from '../store/selectors/sessions';
 import { writtenOf } from '../study/grading';
 import { idsOf } from '../study/lists';
@@ -15,6 +17,8 @@ import { shuffled } from '../study/shuffle';
 
 interface Practice {
   start: (request: PracticeRequest) => void;
+  /** Starts the next batch of `queue`. */
+  startQueue: (queue: QuestionQueue) => void;
   /** Starts on questions drawn at random. */
   drawFrom: (questions: readonly Question[]) => void;
   /** Starts on questions not yet answered or, when there are none, on any. */
@@ -57,6 +61,12 @@ export function usePractice(): Practice {
 
   return {
     start,
+    startQueue: queue =>
+      start({
+        queue,
+        kind: queue.type === 'plan' ? 'practice' : 'review',
+        questionIds: selectQueueIds(getState(), queue),
+      }),
     drawFrom,
     drawFresh: subject => {
       const isWanted = (question: Question): boolean => !subject || question.subject === subject;

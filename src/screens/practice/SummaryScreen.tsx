@@ -17,7 +17,7 @@ import { usePractice } from '../../hooks/usePractice';
 import type { StackProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectAttemptsIn } from '../../store/selectors/history';
-import { selectDueIds } from '../../store/selectors/review';
+import { selectQueueIds } from '../../store/selectors/queues';
 import { accuracyOf, tally, type Tallies } from '../../study/accuracy';
 import { questionIdsOf, sumOf } from '../../study/lists';
 import { duration, percent } from '../../wording/formats';
@@ -28,7 +28,8 @@ export function SummaryScreen({ navigation, route }: StackProps<'Summary'>): Rea
   const { sessionId } = route.params;
   const session = useAppSelector(state => state.records.sessions.find(sessionId));
   const attempts = useAppSelector(state => selectAttemptsIn(state, sessionId));
-  const dueIds = useAppSelector(selectDueIds);
+  const queue = session?.queue;
+  const remainingCount = useAppSelector(state => (queue ? selectQueueIds(state, queue).length : 0));
   const practice = usePractice();
 
   const questions = bank.questions.pick(questionIdsOf(attempts));
@@ -38,7 +39,6 @@ export function SummaryScreen({ navigation, route }: StackProps<'Summary'>): Rea
     (sum, { subject }, index) => tally(sum, subject, attempts[index].correct),
     {},
   );
-  const hasBacklog = session?.kind === 'review' && dueIds.length > 0;
 
   return (
     <Page>
@@ -67,6 +67,7 @@ export function SummaryScreen({ navigation, route }: StackProps<'Summary'>): Rea
               onPress={() =>
                 practice.start({
                   kind: session?.kind === 'review' ? 'review' : 'practice',
+                  queue,
                   questionIds: missed,
                   count: missed.length,
                 })
@@ -90,10 +91,10 @@ export function SummaryScreen({ navigation, route }: StackProps<'Summary'>): Rea
         </Group>
       </Body>
       <Footer>
-        {hasBacklog ? (
+        {queue && remainingCount > 0 ? (
           <ActionButton
-            label={`続けて復習する（残り${dueIds.length}問）`}
-            onPress={() => practice.start({ kind: 'review', questionIds: dueIds })}
+            label={`${queue.type === 'plan' ? '続けて解く' : '続けて復習する'}（残り${remainingCount}問）`}
+            onPress={() => practice.startQueue(queue)}
           />
         ) : (
           <ActionButton label="完了" onPress={navigation.goBack} />

@@ -1,8 +1,9 @@
-import type { Plan } from '../../data/records';
-import { addDays } from '../../study/days';
+import type { Question } from '../../data/content';
+import type { Day, Plan } from '../../data/records';
 import { availableDays, planDays } from '../../study/plan';
+import type { Transaction } from '../persistence/transaction';
 import { selectUnanswered } from '../selectors/practice';
-import { selectPlanRows, selectPlanToday } from '../selectors/plan';
+import { selectPlanRows, selectPlanStartDay } from '../selectors/plan';
 import { selectWeakest } from '../selectors/progress';
 import type { Thunk } from '../state';
 import { readClock } from './clock';
@@ -15,13 +16,13 @@ export const makePlan =
     dispatch(readClock());
     const state = getState();
     return dispatch(
-      save((tx, { today }) => {
-        const first = selectPlanToday(state)?.status === 'done' ? addDays(today, 1) : today;
+      save(tx => {
+        const startDay = selectPlanStartDay(state);
         for (const { day, status } of selectPlanRows(state)) {
-          if (day.date >= first) tx.remove('planDays', day.date);
+          if (day.date >= startDay) tx.remove('planDays', day.date);
           else if (day.done === undefined) tx.put('planDays', { ...day, done: status === 'done' });
         }
-        for (const day of planDays(availableDays(plan, first), selectUnanswered(state), selectWeakest(state))) {
+        for (const day of planDays(availableDays(plan, startDay), selectUnanswered(state), selectWeakest(state))) {
           tx.put('planDays', { ...day, freshBefore: tx.find('days', day.date)?.fresh });
         }
         tx.set('plan', plan);
@@ -29,3 +30,12 @@ export const makePlan =
       }),
     );
   };
+
+/** Stops a first answer to `question` from counting toward the plan day of `date`. Call it before `recordAnswer`. */
+export function excludeFromPlanDay(tx: Transaction, date: Day, { id, subject }: Question): void {
+  const planDay = tx.find('planDays', date);
+  const isFirstAnswer = tx.find('cards', id) === undefined;
+  if (!planDay || !isFirstAnswer) return;
+  const excludedCount = (planDay.freshBefore?.[subject] ?? 0) + 1;
+  tx.put('planDays', { ...planDay, freshBefore: { ...planDay.freshBefore, [subject]: excludedCount } });
+}

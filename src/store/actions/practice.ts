@@ -1,5 +1,5 @@
 /** Practice and review sessions. */
-import type { Draft, OpenPractice } from '../../data/records';
+import type { Draft, OpenPractice, QuestionQueue } from '../../data/records';
 import { isComplete } from '../../study/grading';
 import { distinct } from '../../study/lists';
 import { charge } from '../../study/quota';
@@ -9,13 +9,15 @@ import { getNextPracticeStep, selectPracticeStep } from '../selectors/sessions';
 import type { Thunk } from '../state';
 import { recordAnswer } from './answer';
 import { readClock } from './clock';
+import { excludeFromPlanDay } from './plan';
 import { hold } from './save';
 import { fileSession, newSeed, openSession } from './sessions';
 import { saveWithTime } from './studyTime';
 
 function closePractice(tx: Transaction, now: number): void {
   const open = tx.get('practice');
-  if (open?.attemptIds.length) fileSession(tx, open, { kind: open.kind, attemptIds: open.attemptIds, endedAt: now });
+  if (open?.attemptIds.length)
+    fileSession(tx, open, { kind: open.kind, queue: open.queue, attemptIds: open.attemptIds, endedAt: now });
   tx.set('practice', null);
 }
 
@@ -24,6 +26,7 @@ export interface PracticeRequest {
   questionIds: readonly string[];
   count?: number;
   kind?: OpenPractice['kind'];
+  queue?: QuestionQueue;
 }
 
 /** Ends any open session and starts another, as far as the quota allows. */
@@ -34,7 +37,7 @@ export const startPractice =
     const allowance = selectAllowance(getState());
     if (allowance === 0) return 'locked';
     const { settings } = getState().records;
-    const { count = settings.count, kind = 'practice' } = request;
+    const { count = settings.count, kind = 'practice', queue } = request;
     const wanted = distinct(request.questionIds).filter(selectIsOffered(getState())).slice(0, count);
     if (wanted.length === 0) return 'failed';
     const saved = dispatch(
@@ -43,6 +46,7 @@ export const startPractice =
         tx.set('practice', {
           ...openSession(tx, wanted.slice(0, allowance), now),
           kind,
+          queue,
           attemptIds: [],
           index: 0,
           seed: settings.shuffle ? newSeed() : undefined,
@@ -71,6 +75,8 @@ export const submitAnswer = (): Thunk<boolean> => (dispatch, getState) => {
     saveWithTime((tx, moment) => {
       const open = tx.get('practice') ?? step.open;
       const { id: sessionId, draft, seed, questionSeconds: seconds } = open;
+      const isForOtherPlanDay = open.queue?.type === 'plan' && open.queue.date !== moment.today;
+      if (isForOtherPlanDay) excludeFromPlanDay(tx, moment.today, step.question);
       const { id } = recordAnswer(tx, moment, { question: step.question, draft, sessionId, seconds, seed });
       tx.set('practice', { ...open, attemptIds: [...open.attemptIds, id], verdictId: id });
       tx.set('quota', charge(tx.get('quota'), moment.today));

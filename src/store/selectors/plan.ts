@@ -1,4 +1,5 @@
-import type { Plan, PlanDay } from '../../data/records';
+import type { Day, Plan, PlanDay } from '../../data/records';
+import { addDays } from '../../study/days';
 import { compareText } from '../../study/lists';
 import { statusOf, workLeft, type PlanStatus } from '../../study/plan';
 import type { RootState } from '../state';
@@ -33,6 +34,10 @@ export const selectPlanToday = derived(
     return day && rowOf(day);
   },
 );
+
+/** The first day that a new plan may use: tomorrow if today's work is done, otherwise today. */
+export const selectPlanStartDay = (state: RootState): Day =>
+  addDays(selectToday(state), selectPlanToday(state)?.status === 'done' ? 1 : 0);
 
 export const selectPlanRows = derived([record('planDays'), selectRowOf], (planDays, rowOf) =>
   planDays

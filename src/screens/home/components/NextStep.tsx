@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Glyph, Tappable, Txt, useRestingPress } from '../../../components';
 import { usePractice } from '../../../hooks/usePractice';
-import { useAppSelector, useRecord } from '../../../store/hooks';
+import { useAppSelector, useRecord, useToday } from '../../../store/hooks';
 import { selectAllowance } from '../../../store/selectors/access';
 import { selectPlanToday } from '../../../store/selectors/plan';
 import { selectUnanswered } from '../../../store/selectors/practice';
@@ -21,10 +21,11 @@ interface Step {
 /** Unfinished work first, then what is due, then what is planned, then something new. */
 function useNextStep(): Step {
   const resumeMock = useResumeMock();
-  const { start, resume, drawFresh } = usePractice();
+  const { startQueue, resume, drawFresh } = usePractice();
   const openQuick = useOpenQuick();
   const step = useAppSelector(selectPracticeStep);
   const isLocked = useAppSelector(selectPracticeLocked);
+  const today = useToday();
   const mock = useRecord('mock');
   const quick = useRecord('quick');
   const mockSeconds = useRecord('mockRemainingSec');
@@ -54,19 +55,19 @@ function useNextStep(): Step {
     return {
       title: '今日の復習を始める',
       detail: `残り${due.length}問`,
-      take: () => start({ kind: 'review', questionIds: due }),
+      take: () => startQueue({ type: 'due' }),
     };
   if (planned.length)
     return {
       title: '今日の計画を進める',
       detail: `残り${planned.length}問`,
-      take: () => start({ questionIds: planned }),
+      take: () => startQueue({ type: 'plan', date: today }),
     };
   if (finalCheck.length) {
     return {
       title: '直前総点検を始める',
       detail: `対象の${finalCheck.length}問を苦手な順に`,
-      take: () => start({ kind: 'review', questionIds: finalCheck }),
+      take: () => startQueue({ type: 'finalCheck' }),
     };
   }
   if (quick?.index)

@@ -14,19 +14,24 @@ function PlanRow(): ReactElement {
   const practice = usePractice();
   const plan = useAppSelector(selectPlan);
   const row = useAppSelector(selectPlanToday);
+  const { examDate } = useRecord('settings');
+  const openPlan = (): void => navigation.navigate('Plan');
+  if (plan && plan.examDate !== examDate) {
+    return <Row glyph="plan" title="学習計画" detail="試験日が変わりました。組み直しましょう" onPress={openPlan} />;
+  }
   if (row?.left.length) {
     return (
       <Row
         glyph="plan"
         title="計画の続き"
         detail={`今日の分は残り${row.left.length}問`}
-        onPress={() => practice.start({ questionIds: row.left })}
+        onPress={() => practice.startQueue({ type: 'plan', date: row.day.date })}
       />
     );
   }
   const restDay = row ? '今日の分は完了しました' : '今日の予定はありません';
   const detail = plan ? restDay : '試験日から逆算して作ります';
-  return <Row glyph="plan" title="学習計画" detail={detail} onPress={() => navigation.navigate('Plan')} />;
+  return <Row glyph="plan" title="学習計画" detail={detail} onPress={openPlan} />;
 }
 
 export function StudyMenu(): ReactElement {
@@ -44,9 +49,7 @@ export function StudyMenu(): ReactElement {
         glyph="review"
         title="今日の復習"
         detail={due.length ? `復習どきの${due.length}問` : '今日の分はありません'}
-        onPress={() =>
-          due.length ? practice.start({ kind: 'review', questionIds: due }) : openTab('Review', { segment: 'due' })
-        }
+        onPress={() => (due.length ? practice.startQueue({ type: 'due' }) : openTab('Review', { segment: 'due' }))}
       />
       <PlanRow />
       <Row

@@ -19,11 +19,11 @@ export function PlanDayRow({
   onStart,
 }: {
   row: PlanRow;
-  onStart: (questionIds: string[]) => void;
+  onStart: () => void;
 }): ReactElement {
   const badge = BADGES[status];
   return (
-    <Row onPress={left.length ? () => onStart(left) : undefined}>
+    <Row onPress={left.length ? onStart : undefined}>
       <View className="flex-row flex-wrap items-center gap-2 pb-1">
         <Txt bold>{shortDate(day.date)}</Txt>
         {badge && <Badge {...badge} />}

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionButton, Figures, Footer, ListBody, Note, Segments, Txt } from '../../../components';
-import type { Plan } from '../../../data/records';
+import type { Day, Plan } from '../../../data/records';
 import { usePractice } from '../../../hooks/usePractice';
 import { useAppSelector, useRecord, useToday } from '../../../store/hooks';
 import { selectPlanRows, selectPlanToday } from '../../../store/selectors/plan';
 import { selectUnanswered } from '../../../store/selectors/practice';
+import { sumOf } from '../../../study/lists';
 import { grouped } from '../../../wording/formats';
 import { UnitLinks } from '../../textbook/components/UnitLinks';
 import { LoadNote } from './LoadNote';
@@ -22,10 +23,11 @@ export function PlanDays({ plan, onReplan }: { plan: Plan; onReplan: () => void 
   const remaining = useAppSelector(selectUnanswered).length;
   const { examDate } = useRecord('settings');
   const [side, setSide] = useState<(typeof SIDES)[number]>('ahead');
-  const start = (questionIds: string[]): void => practice.start({ questionIds });
+  const startDay = (date: Day): void => practice.startQueue({ type: 'plan', date });
 
   const ahead = rows.filter(row => row.day.date >= today);
   const past = rows.filter(row => row.day.date < today).reverse();
+  const unscheduledCount = remaining - sumOf(rows, row => row.left.length);
   const header = (
     <>
       <Figures
@@ -40,6 +42,11 @@ export function PlanDays({ plan, onReplan }: { plan: Plan; onReplan: () => void 
       )}
       {past.some(row => row.left.length > 0) && (
         <Note text="未達成の日の問題は、「これまで」から解くか、「組み直す」で割り振り直せます。" />
+      )}
+      {unscheduledCount > 0 && (
+        <Note
+          text={`予定にない未解答の問題が${grouped(unscheduledCount)}問あります。「組み直す」で計画に加えられます。`}
+        />
       )}
       <LoadNote perDay={Math.max(0, ...ahead.map(row => row.left.length))} />
       <UnitLinks title="今日の単元" unitIds={current?.day.entries.flatMap(entry => entry.unitIds) ?? []} />
@@ -65,13 +72,13 @@ export function PlanDays({ plan, onReplan }: { plan: Plan; onReplan: () => void 
             {side === 'ahead' ? 'これからの予定はありません。' : '過ぎた学習日はまだありません。'}
           </Txt>
         }
-        renderItem={({ item }) => <PlanDayRow row={item} onStart={start} />}
+        renderItem={({ item }) => <PlanDayRow row={item} onStart={() => startDay(item.day.date)} />}
       />
       <Footer>
         <View className="flex-row gap-2">
           <ActionButton grow={!current?.left.length} look="second" label="組み直す" onPress={onReplan} />
           {current && current.left.length > 0 && (
-            <ActionButton grow label="今日の分を解く" onPress={() => start(current.left)} />
+            <ActionButton grow label="今日の分を解く" onPress={() => startDay(today)} />
           )}
         </View>
       </Footer>

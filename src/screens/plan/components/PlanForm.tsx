@@ -6,6 +6,7 @@ import { ActionButton, Body, Chips, Footer, Group, Note, Txt } from '../../../co
 import type { Day, Plan } from '../../../data/records';
 import { makePlan } from '../../../store/actions/plan';
 import { useAppDispatch, useAppSelector, useRecord, useToday } from '../../../store/hooks';
+import { selectPlanStartDay } from '../../../store/selectors/plan';
 import { selectUnanswered } from '../../../store/selectors/practice';
 import { availableDays } from '../../../study/plan';
 import { typedExamDate } from '../../../study/typedInput';
@@ -16,7 +17,7 @@ import { LoadNote } from './LoadNote';
 
 const WEEK = [1, 2, 3, 4, 5, 6, 0];
 
-const typedPlan = (today: Day): v.GenericSchema<{ examDate: string; weekdays: number[] }, Plan> =>
+const createPlanSchema = (today: Day, startDay: Day): v.GenericSchema<{ examDate: string; weekdays: number[] }, Plan> =>
   v.pipe(
     v.object({
       examDate: v.pipe(
@@ -24,12 +25,13 @@ const typedPlan = (today: Day): v.GenericSchema<{ examDate: string; weekdays: nu
         v.transform(day => day ?? ''),
         v.nonEmpty('試験日を入力してください。'),
         v.check(day => day !== today, '計画を立てるには、明日以降の試験日が必要です。'),
+        v.check(day => day !== startDay, '今日の分は完了しており、試験日までに学習日が残っていません。'),
       ),
       weekdays: v.pipe(v.array(v.number()), v.minLength(1, '学習する曜日を1つ以上選んでください。')),
     }),
     v.forward(
       v.check(
-        plan => plan.examDate <= today || availableDays(plan, today).length > 0,
+        plan => plan.examDate <= startDay || availableDays(plan, startDay).length > 0,
         '選んだ曜日は、試験日までにもうありません。曜日を増やしてください。',
       ),
       ['weekdays'],
@@ -43,14 +45,15 @@ export function PlanForm({ action, onMade }: { action: string; onMade: () => voi
   const held = useRecord('plan');
   const remaining = useAppSelector(selectUnanswered).length;
   const isPast = examDate !== null && examDate < today;
-  const schema = typedPlan(today);
+  const startDay = useAppSelector(selectPlanStartDay);
+  const schema = createPlanSchema(today, startDay);
   const { control, handleSubmit, watch } = useForm({
     resolver: valibotResolver(schema),
     defaultValues: { examDate: isPast ? '' : typedForm(examDate), weekdays: held?.weekdays ?? WEEK },
   });
   const weekdays = useController({ control, name: 'weekdays' });
   const preview = v.safeParse(schema, watch(), { abortPipeEarly: true });
-  const days = preview.success ? availableDays(preview.output, today).length : 0;
+  const days = preview.success ? availableDays(preview.output, startDay).length : 0;
   const perDay = days && Math.ceil(remaining / days);
 
   return (

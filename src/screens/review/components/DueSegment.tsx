@@ -5,7 +5,6 @@ import { SUBJECTS } from '../../../data/content';
 import { usePractice } from '../../../hooks/usePractice';
 import { useAppSelector, useRecord } from '../../../store/hooks';
 import { selectDueIds, selectFinalCheckIds } from '../../../store/selectors/review';
-import { idsOf } from '../../../study/lists';
 import { SUBJECT_NAMES } from '../../../wording/labels';
 import { ComingLoad } from './ComingLoad';
 
@@ -15,7 +14,6 @@ export function DueSegment(): ReactElement {
   const dueIds = useAppSelector(selectDueIds);
   const finalCheck = useAppSelector(selectFinalCheckIds);
   const due = bank.questions.pick(dueIds);
-  const review = (questionIds: string[]): void => practice.start({ kind: 'review', questionIds });
   return (
     <>
       <Body>
@@ -36,14 +34,14 @@ export function DueSegment(): ReactElement {
             </Txt>
             <Group title="科目別に復習する">
               {SUBJECTS.map(subject => {
-                const own = idsOf(due.filter(question => question.subject === subject));
+                const dueCount = due.filter(question => question.subject === subject).length;
                 return (
-                  own.length > 0 && (
+                  dueCount > 0 && (
                     <Row
                       key={subject}
                       title={SUBJECT_NAMES[subject]}
-                      value={`${own.length}問`}
-                      onPress={() => review(own)}
+                      value={`${dueCount}問`}
+                      onPress={() => practice.startQueue({ type: 'due', subject })}
                     />
                   )
                 );
@@ -57,7 +55,7 @@ export function DueSegment(): ReactElement {
               title="直前総点検"
               detail="次の復習が試験後になる問題を、苦手な順に"
               value={`${finalCheck.length}問`}
-              onPress={() => review(finalCheck)}
+              onPress={() => practice.startQueue({ type: 'finalCheck' })}
             />
           </Group>
         )}
@@ -65,7 +63,7 @@ export function DueSegment(): ReactElement {
       </Body>
       {due.length > 0 && (
         <Footer>
-          <ActionButton label="復習を始める" onPress={() => review(dueIds)} />
+          <ActionButton label="復習を始める" onPress={() => practice.startQueue({ type: 'due' })} />
         </Footer>
       )}
     </>
