@@ -46,8 +46,8 @@ export const matchedText = ({ unit, line }: UnitHit): string =>
 
 /**
  * Returns the index of the first block that cites exactly `query`, else of the first that contains all of its words,
- * else of the first that contains its first word, else 0. The citation takes priority
- * because 民法32条 is also a prefix of 民法32条の2.
+ * else of the first that contains its first word, else 0. The citation takes priority because 民法32条 is also a
+ * prefix of 民法32条の2.
  */
 export function findTargetBlockIndex(blocks: readonly Block[], query: string, findCitations: CitationFinder): number {
   const words = wordsOf(query);

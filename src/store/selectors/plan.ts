@@ -39,6 +39,12 @@ export const selectPlanToday = derived(
 export const selectPlanStartDay = (state: RootState): Day =>
   addDays(selectToday(state), selectPlanToday(state)?.status === 'done' ? 1 : 0);
 
+/** Returns the ids left on the plan day of `date`, reading only that day's chunk. */
+export function selectPlanDayIds(state: RootState, date: Day): string[] {
+  const planDay = state.records.planDays.find(date);
+  return planDay ? selectRowOf(state)(planDay).left : [];
+}
+
 export const selectPlanRows = derived([record('planDays'), selectRowOf], (planDays, rowOf) =>
   planDays
     .all()

@@ -1,7 +1,7 @@
 import { bank } from '../../data/bank';
 import type { QuestionQueue } from '../../data/records';
 import type { RootState } from '../state';
-import { selectPlanRows } from './plan';
+import { selectPlanDayIds } from './plan';
 import { selectDueIds, selectFinalCheckIds } from './review';
 
 /** Returns the ids of the questions still in `queue`, in the order in which they are served. */
@@ -12,6 +12,6 @@ export function selectQueueIds(state: RootState, queue: QuestionQueue): string[]
     case 'finalCheck':
       return selectFinalCheckIds(state);
     case 'plan':
-      return selectPlanRows(state).find(row => row.day.date === queue.date)?.left ?? [];
+      return selectPlanDayIds(state, queue.date);
   }
 }

@@ -23,7 +23,7 @@ export function PlanDays({ plan, onReplan }: { plan: Plan; onReplan: () => void 
   const remaining = useAppSelector(selectUnanswered).length;
   const { examDate } = useRecord('settings');
   const [side, setSide] = useState<(typeof SIDES)[number]>('ahead');
-  const startDay = (date: Day): void => practice.startQueue({ type: 'plan', date });
+  const startPlanDay = (date: Day): void => practice.startQueue({ type: 'plan', date });
 
   const ahead = rows.filter(row => row.day.date >= today);
   const past = rows.filter(row => row.day.date < today).reverse();
@@ -72,13 +72,13 @@ export function PlanDays({ plan, onReplan }: { plan: Plan; onReplan: () => void 
             {side === 'ahead' ? 'これからの予定はありません。' : '過ぎた学習日はまだありません。'}
           </Txt>
         }
-        renderItem={({ item }) => <PlanDayRow row={item} onStart={() => startDay(item.day.date)} />}
+        renderItem={({ item }) => <PlanDayRow row={item} onStart={() => startPlanDay(item.day.date)} />}
       />
       <Footer>
         <View className="flex-row gap-2">
           <ActionButton grow={!current?.left.length} look="second" label="組み直す" onPress={onReplan} />
           {current && current.left.length > 0 && (
-            <ActionButton grow label="今日の分を解く" onPress={() => startDay(today)} />
+            <ActionButton grow label="今日の分を解く" onPress={() => startPlanDay(today)} />
           )}
         </View>
       </Footer>
