@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionButton, CosmosMark, Note, Page, Txt } from '../../components';
-import { useRecord } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
+import { selectHasStudied } from '../../store/selectors/progress';
 import { JobStatus } from '../backup/JobStatus';
 import { describeBackup } from '../backup/messages';
 import { useRestore, useSnapshot } from '../backup/useRestore';
@@ -11,7 +12,7 @@ export function OnboardingScreen(): ReactElement {
   const { job, from, fromFile } = useRestore();
   const snapshot = useSnapshot();
   // Onboarding also follows the loss of only the settings. The snapshot is then older than the stored history.
-  const hasHistory = useRecord('totals').streakMark !== null;
+  const hasStudied = useAppSelector(selectHasStudied);
   const welcome = (
     <>
       <View className="gap-2 pb-2 pt-8">
@@ -21,7 +22,7 @@ export function OnboardingScreen(): ReactElement {
         </Txt>
         <Txt tone="muted">すきま時間で、行政書士試験に合格する。登録は不要で、通信がなくても使えます。</Txt>
       </View>
-      {snapshot && !hasHistory && (
+      {snapshot && !hasStudied && (
         <Note text={`学習データが見つかりませんが、この端末に自動保存が残っています。\n${describeBackup(snapshot)}`}>
           <ActionButton look="second" label="自動保存から復元" onPress={() => from(snapshot)} />
         </Note>

@@ -29,7 +29,7 @@ export function PlanScreen(): ReactElement {
     return !plan || isReplanning ? (
       <PlanForm action={plan ? '計画を組み直す' : '計画を作る'} onMade={() => setReplanning(false)} />
     ) : (
-      <PlanDays plan={plan} onReplan={() => setReplanning(true)} />
+      <PlanDays onReplan={() => setReplanning(true)} />
     );
   };
   return (

@@ -8,6 +8,7 @@ import { qualityOf, reviewCard } from '../../study/sm2';
 import { noLinks, withAttempt } from '../links';
 import type { Transaction } from '../persistence/transaction';
 import type { Moment } from './clock';
+import { excludeFromPlanDay } from './plan';
 import { updateDay } from './studyTime';
 
 interface Answer {
@@ -16,6 +17,8 @@ interface Answer {
   sessionId: number;
   seconds: number;
   seed?: number;
+  /** The session was started from a plan day other than today, so the answer does not count toward today's. */
+  isForOtherPlanDay?: boolean;
 }
 
 export function recordAnswer(tx: Transaction, { now, today }: Moment, answer: Answer): Attempt {
@@ -54,5 +57,6 @@ export function recordAnswer(tx: Transaction, { now, today }: Moment, answer: An
     questions: questions + 1,
     fresh: isFirst ? { ...fresh, [subject]: (fresh[subject] ?? 0) + 1 } : fresh,
   }));
+  if (isFirst && answer.isForOtherPlanDay) excludeFromPlanDay(tx, today, subject);
   return attempt;
 }

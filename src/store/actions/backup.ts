@@ -5,6 +5,7 @@ import { derive } from '../backup/derive';
 import { BackupError, MOST_BYTES, readBackup, writeBackup, type Backup } from '../backup/format';
 import type { OwnData } from '../persistence/layout';
 import { stage, type Progress } from '../persistence/progress';
+import { selectHasStudied } from '../selectors/progress';
 import { recordsChanged, statusChanged, type Thunk } from '../state';
 import { checkPermission } from './reminders';
 import { reportDamage } from './save';
@@ -54,11 +55,10 @@ export const keepReadable =
 export const saveSnapshot =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { db, meter, services }) => {
-    const { snapshotMark, totals } = getState().records;
+    const { snapshotMark } = getState().records;
     const now = services.clock.now();
     const day = dayOf(now);
-    const hasStudied = totals.streakMark !== null;
-    if (snapshotMark?.day === day || !hasStudied) return;
+    if (snapshotMark?.day === day || !selectHasStudied(getState())) return;
     // Concurrent calls would interleave their chunks in one file.
     if (getState().status.isSavingSnapshot) return;
     const throwIfAborted = (): void => {

@@ -1,4 +1,4 @@
-import type { Question } from '../../data/content';
+import type { Subject } from '../../data/content';
 import type { Day, Plan } from '../../data/records';
 import { availableDays, planDays } from '../../study/plan';
 import type { Transaction } from '../persistence/transaction';
@@ -31,11 +31,10 @@ export const makePlan =
     );
   };
 
-/** Stops a first answer to `question` from counting toward the plan day of `date`. Call it before `recordAnswer`. */
-export function excludeFromPlanDay(tx: Transaction, date: Day, { id, subject }: Question): void {
+/** Stops one first answer in `subject` from counting toward the plan day of `date`. */
+export function excludeFromPlanDay(tx: Transaction, date: Day, subject: Subject): void {
   const planDay = tx.find('planDays', date);
-  const isFirstAnswer = tx.find('cards', id) === undefined;
-  if (!planDay || !isFirstAnswer) return;
+  if (!planDay) return;
   const excludedCount = (planDay.freshBefore?.[subject] ?? 0) + 1;
   tx.put('planDays', { ...planDay, freshBefore: { ...planDay.freshBefore, [subject]: excludedCount } });
 }

@@ -9,7 +9,6 @@ import { getNextPracticeStep, selectPracticeStep } from '../selectors/sessions';
 import type { Thunk } from '../state';
 import { recordAnswer } from './answer';
 import { readClock } from './clock';
-import { excludeFromPlanDay } from './plan';
 import { hold } from './save';
 import { fileSession, newSeed, openSession } from './sessions';
 import { saveWithTime } from './studyTime';
@@ -76,8 +75,14 @@ export const submitAnswer = (): Thunk<boolean> => (dispatch, getState) => {
       const open = tx.get('practice') ?? step.open;
       const { id: sessionId, draft, seed, questionSeconds: seconds } = open;
       const isForOtherPlanDay = open.queue?.type === 'plan' && open.queue.date !== moment.today;
-      if (isForOtherPlanDay) excludeFromPlanDay(tx, moment.today, step.question);
-      const { id } = recordAnswer(tx, moment, { question: step.question, draft, sessionId, seconds, seed });
+      const { id } = recordAnswer(tx, moment, {
+        question: step.question,
+        draft,
+        sessionId,
+        seconds,
+        seed,
+        isForOtherPlanDay,
+      });
       tx.set('practice', { ...open, attemptIds: [...open.attemptIds, id], verdictId: id });
       tx.set('quota', charge(tx.get('quota'), moment.today));
     }),

@@ -27,6 +27,12 @@ const selectRowOf = derived(
 export const selectPlan = ({ records: { plan, settings }, status: { today } }: RootState): Plan | null =>
   plan && plan.examDate >= today && (settings.examDate ?? '') >= today ? plan : null;
 
+/** Whether the exam date in the settings has changed since the plan was made. */
+export function selectIsPlanStale(state: RootState): boolean {
+  const plan = selectPlan(state);
+  return plan !== null && plan.examDate !== state.records.settings.examDate;
+}
+
 export const selectPlanToday = derived(
   [selectPlan, record('planDays'), selectToday, selectRowOf],
   (plan, planDays, today, rowOf) => {

@@ -20,3 +20,6 @@ export const selectAnalysis = derived([record('totals'), record('days'), selectT
   daily: minutesByDay(today, 14, days.find),
   weekly: minutesByWeek(today, 8, days.find),
 }));
+
+/** Whether any day has ever counted for the streak. */
+export const selectHasStudied = derived([record('totals')], totals => totals.streakMark !== null);

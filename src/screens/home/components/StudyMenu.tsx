@@ -4,7 +4,7 @@ import { Row } from '../../../components';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { usePractice } from '../../../hooks/usePractice';
 import { useAppSelector, useRecord } from '../../../store/hooks';
-import { selectPlan, selectPlanToday } from '../../../store/selectors/plan';
+import { selectIsPlanStale, selectPlan, selectPlanToday } from '../../../store/selectors/plan';
 import { selectDueIds } from '../../../store/selectors/review';
 import { DraftRows } from '../../memo/components/DraftRows';
 import { useOpenQuick } from '../../quick/useOpenQuick';
@@ -14,9 +14,9 @@ function PlanRow(): ReactElement {
   const practice = usePractice();
   const plan = useAppSelector(selectPlan);
   const row = useAppSelector(selectPlanToday);
-  const { examDate } = useRecord('settings');
+  const isPlanStale = useAppSelector(selectIsPlanStale);
   const openPlan = (): void => navigation.navigate('Plan');
-  if (plan && plan.examDate !== examDate) {
+  if (isPlanStale) {
     return <Row glyph="plan" title="学習計画" detail="試験日が変わりました。組み直しましょう" onPress={openPlan} />;
   }
   if (row?.left.length) {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionButton, Figures, Footer, ListBody, Note, Segments, Txt } from '../../../components';
-import type { Day, Plan } from '../../../data/records';
+import type { Day } from '../../../data/records';
 import { usePractice } from '../../../hooks/usePractice';
-import { useAppSelector, useRecord, useToday } from '../../../store/hooks';
-import { selectPlanRows, selectPlanToday } from '../../../store/selectors/plan';
+import { useAppSelector, useToday } from '../../../store/hooks';
+import { selectIsPlanStale, selectPlanRows, selectPlanToday } from '../../../store/selectors/plan';
 import { selectUnanswered } from '../../../store/selectors/practice';
 import { sumOf } from '../../../study/lists';
 import { grouped } from '../../../wording/formats';
@@ -15,13 +15,13 @@ import { PlanDayRow } from './PlanDayRow';
 const SIDES = ['ahead', 'past'] as const;
 const SIDE_NAMES = { ahead: 'これから', past: 'これまで' };
 
-export function PlanDays({ plan, onReplan }: { plan: Plan; onReplan: () => void }): ReactElement {
+export function PlanDays({ onReplan }: { onReplan: () => void }): ReactElement {
   const practice = usePractice();
   const today = useToday();
   const rows = useAppSelector(selectPlanRows);
   const current = useAppSelector(selectPlanToday);
   const remaining = useAppSelector(selectUnanswered).length;
-  const { examDate } = useRecord('settings');
+  const isPlanStale = useAppSelector(selectIsPlanStale);
   const [side, setSide] = useState<(typeof SIDES)[number]>('ahead');
   const startPlanDay = (date: Day): void => practice.startQueue({ type: 'plan', date });
 
@@ -37,9 +37,7 @@ export function PlanDays({ plan, onReplan }: { plan: Plan; onReplan: () => void 
           { label: '未解答', value: `${grouped(remaining)}問` },
         ]}
       />
-      {examDate !== plan.examDate && (
-        <Note text="試験日が変わりました。「組み直す」で、新しい試験日に合わせてください。" />
-      )}
+      {isPlanStale && <Note text="試験日が変わりました。「組み直す」で、新しい試験日に合わせてください。" />}
       {past.some(row => row.left.length > 0) && (
         <Note text="未達成の日の問題は、「これまで」から解くか、「組み直す」で割り振り直せます。" />
       )}
